@@ -1,0 +1,45 @@
+import { addMs, FALL_CANCEL_WINDOW_MS, getElapsedMs, HOUR_MS } from '@nearwell/shared';
+
+import type { EmergencyState } from './types';
+
+/** A cancel received longer than this after a fall is not attributed to that fall. */
+export const LATE_CANCEL_WINDOW_MS = HOUR_MS;
+
+interface FallCancelEvaluation<Alert> {
+  cancelledFalls: Alert[];
+  /** The fall that stays in force, and whose timeline notes the cancel. */
+  lateFall: Alert | null;
+}
+
+export function getFallDeadline(receivedAt: Date): Date {
+  return addMs(receivedAt, FALL_CANCEL_WINDOW_MS);
+}
+
+/** Selects the falls that a `fall_cancel` dated `cancelledAt` affects. `alerts` is oldest first. */
+export function evaluateFallCancel<Alert extends EmergencyState>(
+  alerts: readonly Alert[],
+  cancelledAt: Date,
+  receivedAt: Date,
+): FallCancelEvaluation<Alert> {
+  const falls = alerts.filter(
+    ({ type, occurredAt, createdAt }) =>
+      type === 'fall' &&
+      occurredAt <= cancelledAt &&
+      getElapsedMs(createdAt, receivedAt) <= LATE_CANCEL_WINDOW_MS,
+  );
+
+  // A fall past its deadline is still "pending" until the deadline worker opens it.
+  const pendingFalls = falls.filter(
+    ({ state, fallDeadlineAt }) =>
+      state === 'pending' && fallDeadlineAt !== null && receivedAt < fallDeadlineAt,
+  );
+  // A backlog can make an earlier, uncancelled fall pending together with the cancelled one.
+  const latestFallMs = Math.max(...falls.map(({ occurredAt }) => occurredAt.getTime()));
+  const cancelledFalls = pendingFalls.filter(
+    ({ occurredAt }) => latestFallMs - occurredAt.getTime() <= FALL_CANCEL_WINDOW_MS,
+  );
+  if (cancelledFalls.length > 0) return { cancelledFalls, lateFall: null };
+
+  const latestFall = falls.at(-1) ?? null;
+  return { cancelledFalls, lateFall: latestFall?.state === 'cancelled' ? null : latestFall };
+}
