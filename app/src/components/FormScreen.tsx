@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+
+import { FormStatus } from './FormStatus';
+import type { FormStatusProps } from './FormStatus';
+import { Screen, ScreenFooter } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
+import { useLayoutHeight } from '../hooks/useLayoutHeight';
+import { spacing } from '../styles/layout';
+
+/** Room under the caret for the rest of the field and its error. */
+const FIELD_CLEARANCE = 56;
+
+interface FormScreenProps extends PropsWithChildren, ScreenHeaderProps, FormStatusProps {
+  /** The submit button and any other action. They stay above the keyboard. */
+  actions: ReactNode;
+}
+
+export function FormScreen({
+  actions,
+  error,
+  offlineText,
+  children,
+  ...headerProps
+}: FormScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const [footerHeight, onFooterLayout] = useLayoutHeight();
+  // The keyboard covers the home indicator, so the footer can sink by its extra padding.
+  const footerOverlap = Math.max(0, useBottomInset() - spacing.lg);
+  const isSmallScreen = useIsSmallScreen();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // On a small screen, the status and the keyboard together would cover the focused field.
+  const hasRoomForStatus = !(isSmallScreen && isKeyboardVisible);
+
+  useEffect(() => {
+    if (error) Keyboard.dismiss();
+  }, [error]);
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader {...headerProps} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - footerOverlap + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: footerOverlap }} onLayout={onFooterLayout}>
+        <ScreenFooter>
+          {hasRoomForStatus && <FormStatus error={error} offlineText={offlineText} />}
+          {actions}
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@nearwell/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from './Notice';
+import { usePhoneNow } from '../hooks/useNow';
+import { useEnablePush } from '../hooks/usePushRegistration';
+import { formatElapsed } from '../localization/formatTime';
+import { useConnectionStore } from '../stores/connectionStore';
+import { usePushStatusStore } from '../stores/pushStatusStore';
+import { spacing } from '../styles/layout';
+
+interface StatusBannersProps {
+  /** The `dataUpdatedAt` of the screen's query, which the "Offline" banner shows as an age. */
+  dataUpdatedAt: number;
+}
+
+/** "Offline", "Secure connection failed" and "Emergency alerts are off", inside the page margin. */
+export function StatusBanners({ dataUpdatedAt }: StatusBannersProps): ReactElement | null {
+  const isOnline = useConnectionStore(({ status }) => status === 'online');
+  const areAlertsOff = usePushStatusStore(({ status }) => status !== 'on' && status !== 'unknown');
+  if (isOnline && !areAlertsOff) return null;
+  return (
+    <View aria-live="polite" style={styles.banners}>
+      <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />
+      {areAlertsOff && <AlertsOffBanner />}
+    </View>
+  );
+}
+
+export function ConnectionBanner({ dataUpdatedAt }: StatusBannersProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { status } = useConnectionStore();
+  const ageMs = usePhoneNow() - dataUpdatedAt;
+
+  if (status === 'online') return null;
+  if (status === 'insecure') {
+    return (
+      <Notice
+        icon="gpp-bad"
+        tone="danger"
+        title={t('errors.insecure')}
+        message={t('common.banners.insecureHint')}
+      />
+    );
+  }
+  const age =
+    ageMs < MINUTE_MS
+      ? t('common.banners.updatedJustNow')
+      : t('common.banners.updatedAgo', { elapsed: formatElapsed(ageMs) });
+  return (
+    <Notice
+      icon="cloud-off"
+      tone="offline"
+      title={t('common.banners.offline')}
+      message={dataUpdatedAt > 0 ? age : undefined}
+    />
+  );
+}
+
+function AlertsOffBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { status } = usePushStatusStore();
+  const enablePush = useEnablePush();
+  const isUnavailable = status === 'unavailable';
+  return (
+    <Notice
+      icon="notifications-off"
+      tone="warning"
+      title={t(status === 'silent' ? 'common.banners.alertsSilent' : 'common.banners.alertsOff')}
+      message={isUnavailable ? t('common.banners.alertsUnavailable') : undefined}
+      action={
+        isUnavailable ? undefined : { label: t('common.banners.turnOn'), onPress: enablePush }
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+});

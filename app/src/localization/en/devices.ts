@@ -1,0 +1,18 @@
+export const devices = {
+  greeting: 'Hello, {{name}}',
+  greetingWithoutName: 'Hello',
+  openAccount: 'Account',
+  mayNeedHelp_one: '{{names}} may need help',
+  mayNeedHelp_other: '{{names}} may need help',
+  emptyTitle: 'No device yet',
+  emptyMessage: 'Have the pendant and its SIM number to hand. It takes about two minutes.',
+  add: 'Add device',
+  enterInviteCode: 'I have an invite code',
+  inZoneSince: '{{position}} since {{time}}',
+  lastKnownPosition: 'Last known position: {{position}}',
+  waitingForPosition: 'Waiting for the first position',
+  neverConnected: 'Not connected yet',
+  offline: 'Device offline',
+  offlineFor: 'Offline for {{elapsed}}',
+  battery: '{{batteryPct}}% battery',
+} as const;

@@ -1,0 +1,80 @@
+export const rules = {
+  title: 'Rules',
+  add: 'Add rule',
+  yourRules: 'Your rules',
+  alwaysOn: { title: 'Always on', sos: 'SOS', fall: 'Fall', battery: 'Low battery' },
+  deviceOffline: {
+    title: 'The device is offline',
+    message: 'No alert can reach you until it connects.',
+  },
+  empty: {
+    title: 'No rules yet',
+    message: 'Add one to know when {{name}} stays out too long or stops moving.',
+  },
+  types: {
+    out_of_zone: {
+      title: 'Time out of zone',
+      description: 'Away from a zone for too long',
+    },
+    inactivity: { title: 'Inactivity', description: 'No movement for too long' },
+  },
+  sentences: {
+    outOfZone: 'Alert when {{name}} is away from {{zones}} for over {{duration}}.',
+    noZones: 'Alert when {{name}} is away for over {{duration}}.',
+    inactivity: 'Alert when {{name}} has not moved for {{duration}}, day or night.',
+    inactivityWithHours:
+      'Alert when {{name}} has not moved for {{duration}}, between {{from}} and {{to}}.',
+    otherZones_one: '{{count}} other zone',
+    otherZones_other: '{{count}} other zones',
+  },
+  statuses: {
+    noZones: 'Zone deleted. Choose another.',
+    off: 'Off',
+    paused: 'Paused while the device is offline',
+    alerted: 'Alerted at {{time}}',
+    away: 'Away since {{time}}',
+    atZone: 'At {{zoneName}} now',
+    positionUnknown: 'Position not confirmed',
+  },
+  editHint: 'Opens this rule',
+  saved: 'Rule saved',
+  staysOff: 'This rule is off. Turn it on in Rules.',
+  duration: {
+    out_of_zone: 'Time away',
+    inactivity: 'Time without moving',
+    custom: 'Other',
+    minutes: 'Minutes',
+    range: 'From {{min}} to {{max}}.',
+  },
+  checklist: {
+    title: 'Away from',
+    footnote: 'The time counts only outside all the chosen zones.',
+    search: 'Search zones',
+    noMatch: 'No zone has that name.',
+    showMore: 'Show more zones',
+  },
+  noZones: {
+    title: 'Add a zone first',
+    message: 'This rule counts the time that {{name}} spends away from a zone, such as home.',
+  },
+  activeHours: {
+    title: 'Active hours',
+    toggle: 'Only at certain hours',
+    from: 'From',
+    to: 'Until',
+    toNextDay: 'Until, next day',
+    earlier: '{{label}}: earlier',
+    later: '{{label}}: later',
+    allDay: 'Sleep counts as not moving, so you may get an alert during the night.',
+    timeZone: 'These are local times for {{name}} ({{timeZone}}).',
+  },
+  missing: {
+    title: 'This rule was deleted',
+    message: 'Another caregiver may have removed it. You can add it again from Rules.',
+  },
+  deletion: {
+    title: 'Delete this rule?',
+    message: 'Nobody will get its alerts any more. Past alerts are kept.',
+    confirm: 'Delete rule',
+  },
+} as const;

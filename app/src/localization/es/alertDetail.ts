@@ -1,0 +1,58 @@
+import type { alertDetail as source } from '../en/alertDetail';
+import type { Translation } from '../translation';
+
+export const alertDetail: Translation<typeof source> = {
+  title: 'Alerta',
+  titles: {
+    sos: 'Alerta de SOS',
+    fall: 'Alerta de caída',
+    battery: 'Batería baja',
+    zone_entry: 'Entrada en zona',
+    zone_exit: 'Salida de zona',
+    out_of_zone: 'Fuera de zona',
+    inactivity: 'Inactividad',
+  },
+  acknowledge: 'Me encargo yo',
+  openFor: 'Abierta hace',
+  unacknowledged: '{{time}} · Nadie se ha hecho cargo',
+  pressCount: 'Pulsado {{count}} veces',
+  seconds_one: 'segundo',
+  seconds_other: 'segundos',
+  pendingFall: 'Si no se cancela en el dispositivo, se avisará a todos los cuidadores.',
+  cancelledFall: '{{time}} · No se avisó a nadie. Llama si quieres asegurarte.',
+  acknowledgedBy: '{{name}} se hizo cargo',
+  acknowledgedByYou: 'Te hiciste cargo',
+  acknowledgedFor: 'Te encargas de la alerta de {{name}}',
+  notAcknowledged: 'Los demás aún no lo saben.',
+  fallUnconfirmed: 'No hemos podido comprobar si se ha cancelado. Llama ahora.',
+  acknowledgedAfter: '{{time}}, tras {{elapsed}}',
+  callCaregiver: 'Llamar a {{name}}',
+  late: {
+    title: 'Esta alerta llegó con {{elapsed}} de retraso',
+    message: 'Puede que el dispositivo no tuviera cobertura cuando ocurrió.',
+  },
+  position: {
+    mapLabel: 'Mapa de la posición de la alerta',
+    openMap: 'Abrir el mapa en directo',
+    missingTitle: 'Aún sin posición',
+    missingMessage:
+      'El dispositivo no había encontrado su posición. Llama para preguntar dónde está {{name}}.',
+    fixTime: '{{time}}',
+    current: 'Ahora {{name}} está {{position}}',
+    share: 'Compartir la posición',
+    shareMessage: 'Posición de {{name}} ({{time}}, margen de {{distance}}): {{link}}',
+  },
+  notes: 'Notas de emergencia',
+  callOrder_one: 'El dispositivo llama a',
+  callOrder_other: 'El dispositivo llama, por orden',
+  callOrderSeparator: ', luego ',
+  timeline: {
+    title: 'Qué ha pasado',
+    opened: 'No se canceló en 10 segundos',
+    sent: 'Enviada a {{names}}',
+    repeated: 'SOS pulsado de nuevo',
+    reminded_one: 'Recordatorio enviado',
+    reminded_other: '{{count}} recordatorios enviados',
+    late_cancel: 'Se pulsó cancelar en el dispositivo, demasiado tarde para parar la alerta',
+  },
+};

@@ -1,0 +1,33 @@
+import type { liveMap as source } from '../en/liveMap';
+import type { Translation } from '../translation';
+
+export const liveMap: Translation<typeof source> = {
+  mapLabel: 'Mapa de dónde está {{name}}',
+  showSatellite: 'Ver imagen de satélite',
+  showStreets: 'Ver mapa de calles',
+  recenter: 'Centrar el mapa en {{name}}',
+  expandSheet: 'Ver las alertas de hoy',
+  collapseSheet: 'Ver el mapa',
+  is: '{{name}} está {{position}}',
+  was: '{{name}} estaba {{position}}',
+  lastKnownPosition: 'Última posición conocida',
+  since: 'Llegada: {{time}}',
+  noOpenAlerts: 'Sin alertas abiertas',
+  positionAge: 'Posición: {{age}}',
+  approximate: 'Aproximada, margen de {{distance}}',
+  explanations: {
+    neverConnected: 'Carga el dispositivo y enciéndelo. Las alertas empiezan en cuanto se conecte.',
+    noFix:
+      'El dispositivo está encendido y las alertas funcionan. Sácalo unos minutos al aire libre para que encuentre su posición.',
+    staleFix:
+      'El dispositivo está encendido, pero hace un rato que no encuentra su posición. Es normal en interiores.',
+    offline:
+      'Puede estar apagado o sin cobertura. Las alertas de SOS y caída no te llegarán hasta que vuelva a conectarse.',
+    offlineLowBattery:
+      'Le quedaba poca batería y puede haberse agotado. Las alertas de SOS y caída no te llegarán hasta que se encienda.',
+  },
+  addHome: 'Añadir Casa',
+  homeZoneName: 'Casa',
+  todaysAlerts: 'Alertas de hoy',
+  noAlertsToday: 'Hoy no hay alertas.',
+};
