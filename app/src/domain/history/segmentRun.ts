@@ -1,0 +1,71 @@
+import { getDistanceM, MINUTE_MS } from '@nearwell/shared';
+
+import { createStay, createTrip, getDurationMs } from './periods';
+import type { Stay, TimeRange, Trip } from './periods';
+import { getCenter, getLastPoint, isBeyondDrift, splitIntoRuns } from './track';
+import type { Run, TrackPoint } from './track';
+
+const MIN_STAY_MS = 10 * MINUTE_MS;
+const MIN_CLUSTER_RADIUS_M = 50;
+/** About one fix in three lies outside its accuracy radius, but few lie outside twice that. */
+const ACCURACY_FACTOR = 2;
+/** Only its first fixes locate a cluster, so that it cannot follow a slow walker. */
+const ANCHOR_POINT_COUNT = 5;
+/** Fixes that report no movement can wander this far and back without being a trip. */
+const MAX_STATIONARY_DRIFT_M = 250;
+
+/** Groups consecutive points that are in the same place, as far as their accuracy can tell. */
+export function findClusters(run: Run): Run[] {
+  return splitIntoRuns(run, (point, cluster) => {
+    const anchor = getCenter(cluster.slice(0, ANCHOR_POINT_COUNT));
+    const errorM = ACCURACY_FACTOR * Math.max(anchor.accuracyM, point.accuracyM);
+    return getDistanceM(anchor, point) <= Math.max(MIN_CLUSTER_RADIUS_M, errorM);
+  });
+}
+
+/** Divides an uninterrupted run of accurate fixes into stays and trips, in no particular order. */
+export function segmentRun(run: Run): (Stay | Trip)[] {
+  const stops = findClusters(run)
+    .map(createStay)
+    .filter((stop) => getDurationMs(stop) >= MIN_STAY_MS);
+  const trips = listRunsBetween(run, stops)
+    .map((path) => snapEndsToStays(path, stops))
+    .filter(isTrip)
+    .map(createTrip);
+  if (trips.length === 0) return [createStay(run)];
+
+  // Stops with nothing but drift between them become one stay, which has a center of its own.
+  const stays = listRunsBetween(run, trips).map(createStay);
+  return [...stays, ...trips.map(({ path }) => createTrip(snapEndsToStays(path, stays)))];
+}
+
+/** Returns whether `path` ends in another place, or goes somewhere before it returns. */
+function isTrip(path: Run): boolean {
+  const [origin] = path;
+  if (isBeyondDrift(origin, getLastPoint(path))) return true;
+  return path.some((point) =>
+    point.moving === false
+      ? getDistanceM(origin, point) > MAX_STATIONARY_DRIFT_M
+      : isBeyondDrift(origin, point),
+  );
+}
+
+/** Returns the parts of `run` around the sorted `ranges`. Each includes its two boundary fixes. */
+function listRunsBetween(run: Run, ranges: readonly TimeRange[]): Run[] {
+  const startTimesMs = [run[0].atMs, ...ranges.map(({ endMs }) => endMs)];
+  return startTimesMs
+    .map((startMs, index) => {
+      const endMs = ranges[index]?.startMs ?? getLastPoint(run).atMs;
+      return run.filter(({ atMs }) => atMs >= startMs && atMs <= endMs);
+    })
+    .filter((points): points is Run => points.length > 1);
+}
+
+/** Moves each end of `path` that is also a fix of a stay to the center of that stay. */
+function snapEndsToStays([first, ...rest]: Run, stays: readonly Stay[]): Run {
+  function snapPoint(point: TrackPoint): TrackPoint {
+    const stay = stays.find(({ startMs, endMs }) => point.atMs === startMs || point.atMs === endMs);
+    return { ...point, ...stay?.position };
+  }
+  return [snapPoint(first), ...rest.map(snapPoint)];
+}

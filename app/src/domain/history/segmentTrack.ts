@@ -1,0 +1,117 @@
+import { MINUTE_MS } from '@nearwell/shared';
+
+import { createGap, createStay } from './periods';
+import type { Period, Stay } from './periods';
+import { removeOutliers } from './removeOutliers';
+import { findClusters, segmentRun } from './segmentRun';
+import {
+  getLastPoint,
+  getMedian,
+  isApproximate,
+  isBeyondDrift,
+  listPairs,
+  splitIntoRuns,
+} from './track';
+import type { Run, TrackPoint } from './track';
+
+const MISSED_FIX_COUNT = 3;
+/** The minimum exceeds the longest position interval, because the setting can change in a day. */
+const GAP_THRESHOLD_RANGE_MS = { min: 20 * MINUTE_MS, max: 45 * MINUTE_MS };
+
+interface Segmentation {
+  /** Oldest first. */
+  periods: Period[];
+  outlierCount: number;
+  /** A longer time without a fix is a gap. */
+  gapThresholdMs: number;
+}
+
+/** Divides `points`, oldest first, into stays, trips and the gaps between them. */
+export function segmentTrack(points: readonly TrackPoint[]): Segmentation {
+  const gapThresholdMs = getGapThresholdMs(points);
+  const coarsePoints = points.filter(isApproximate);
+  const accuratePoints = splitAtGaps(points, gapThresholdMs).flatMap((run) =>
+    removeOutliers(run.filter((point) => !isApproximate(point))),
+  );
+  const accurateRuns = splitAtGaps(accuratePoints, gapThresholdMs);
+  const approximateStays = listCoarseStretches(coarsePoints, accurateRuns, gapThresholdMs)
+    .flatMap((stretch) => splitAtGaps(stretch, gapThresholdMs))
+    .flatMap(findClusters)
+    .map(createStay);
+
+  const periods = [...accurateRuns.flatMap(segmentRun), ...approximateStays].sort(
+    (a, b) => a.startMs - b.startMs,
+  );
+  return {
+    periods: joinInterruptedStays(insertGaps(periods, gapThresholdMs)),
+    outlierCount: points.length - coarsePoints.length - accuratePoints.length,
+    gapThresholdMs,
+  };
+}
+
+/** Reads the interval from `points`, since the device's setting may have changed since that day. */
+function getGapThresholdMs(points: readonly TrackPoint[]): number {
+  const intervalMs = getMedian(listPairs(points).map(([from, to]) => to.atMs - from.atMs));
+  const { min, max } = GAP_THRESHOLD_RANGE_MS;
+  return Math.min(max, Math.max(min, MISSED_FIX_COUNT * intervalMs));
+}
+
+function splitAtGaps(points: readonly TrackPoint[], gapThresholdMs: number): Run[] {
+  return splitIntoRuns(points, ({ atMs }, run) => atMs - getLastPoint(run).atMs <= gapThresholdMs);
+}
+
+/** Returns the coarse fixes of each long time without an accurate fix. The others add nothing. */
+function listCoarseStretches(
+  coarsePoints: TrackPoint[],
+  accurateRuns: readonly Run[],
+  gapThresholdMs: number,
+): TrackPoint[][] {
+  const first = coarsePoints[0];
+  const last = coarsePoints.at(-1);
+  if (!first || !last) return [];
+  if (accurateRuns.length === 0) return [coarsePoints];
+
+  const startTimesMs = [first, ...accurateRuns.map(getLastPoint)].map(({ atMs }) => atMs);
+  return startTimesMs.flatMap((startMs, index) => {
+    const endMs = (accurateRuns[index]?.[0] ?? last).atMs;
+    if (endMs - startMs <= gapThresholdMs) return [];
+    return [coarsePoints.filter(({ atMs }) => atMs >= startMs && atMs <= endMs)];
+  });
+}
+
+function insertGaps(periods: readonly Period[], gapThresholdMs: number): Period[] {
+  return periods.flatMap((period, index) => {
+    const next = periods[index + 1];
+    const isBeforeGap = next && next.startMs - period.endMs > gapThresholdMs;
+    return isBeforeGap ? [period, createGap(period, next.startMs)] : [period];
+  });
+}
+
+/** Joins two stays in one place when all between them is coarse fixes that agree with it. */
+function joinInterruptedStays(periods: readonly Period[]): Period[] {
+  const joined: Period[] = [];
+  for (const period of periods) {
+    const earlierIndex = joined.findLastIndex(isAccurateStay);
+    const earlier = joined[earlierIndex];
+    const isContinuation =
+      earlier?.kind === 'stay' &&
+      isAccurateStay(period) &&
+      [...joined.slice(earlierIndex), period].every((later) => isInSamePlace(earlier, later));
+
+    if (isContinuation) {
+      joined.length = earlierIndex;
+      joined.push({ ...earlier, endMs: period.endMs, isPartlyApproximate: true });
+    } else {
+      joined.push(period);
+    }
+  }
+  return joined;
+}
+
+function isAccurateStay(period: Period): boolean {
+  return period.kind === 'stay' && !isApproximate(period.position);
+}
+
+function isInSamePlace(stay: Stay, period: Period): boolean {
+  return period.kind === 'stay' && !isBeyondDrift(stay.position, period.position);
+}
