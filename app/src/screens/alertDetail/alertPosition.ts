@@ -1,0 +1,81 @@
+import { capitalizeFirstLetter, formatDistance, formatPosition } from '@nearwell/shared';
+import type { Alert, Device, Fix } from '@nearwell/shared';
+import { t } from 'i18next';
+
+import { hasLivePosition, isFixStale } from '../../domain/deviceStatus';
+import { getAlertPositionText } from '../../localization/alertTexts';
+import { formatAge, formatDayAndTime, formatShortMoment } from '../../localization/formatTime';
+import { getLocale } from '../../localization/i18n';
+import { isActiveEmergency } from '../../queries/alerts';
+
+export interface AlertPosition {
+  fix: Pick<Fix, 'lat' | 'lng' | 'accuracyM' | 'at'>;
+  isStale: boolean;
+  title: string;
+  details: string[];
+}
+
+/** An active emergency follows the wearer. Any other alert shows where it happened. */
+export function getAlertPosition(
+  alert: Alert,
+  device: Device,
+  nowMs: number,
+): AlertPosition | null {
+  return isActiveEmergency(alert)
+    ? getNewestPosition(alert, device, nowMs)
+    : getRecordedPosition(alert, device, nowMs);
+}
+
+export function getShareMessage(name: string, { fix }: AlertPosition, nowMs: number): string {
+  return t('alertDetail.position.shareMessage', {
+    name,
+    time: formatDayAndTime(fix.at, nowMs),
+    distance: formatDistance(fix.accuracyM, getLocale()),
+    link: `https://www.google.com/maps/search/?api=1&query=${fix.lat.toFixed(5)},${fix.lng.toFixed(5)}`,
+  });
+}
+
+function getNewestPosition(alert: Alert, device: Device, nowMs: number): AlertPosition | null {
+  // The device and the alert are polled separately, so either can be the newer one.
+  const isDeviceNewer = (device.lastFixAt ?? '') > (alert.fixAt ?? '');
+  const fix = isDeviceNewer ? device.lastFix : getRecordedFix(alert);
+  const { positionDescription, batteryPct } = isDeviceNewer ? device : alert;
+  if (!fix || !positionDescription) return null;
+
+  const position = formatPosition(positionDescription, getLocale());
+  const isStale = isFixStale(fix.at, nowMs);
+  const facts = [formatAge(fix.at, nowMs), getAccuracyText(fix.accuracyM)];
+  if (batteryPct !== null) facts.push(t('common.status.battery', { batteryPct }));
+  return {
+    fix,
+    isStale,
+    title: isStale ? t('devices.lastKnownPosition', { position }) : capitalizeFirstLetter(position),
+    details: [facts.join(' · ')],
+  };
+}
+
+function getRecordedPosition(alert: Alert, device: Device, nowMs: number): AlertPosition | null {
+  const fix = getRecordedFix(alert);
+  if (!fix) return null;
+
+  const occurredAtMs = Date.parse(alert.occurredAt);
+  const fixTime = t('alertDetail.position.fixTime', {
+    time: formatShortMoment(fix.at, occurredAtMs),
+  });
+  const details = [`${fixTime} · ${getAccuracyText(fix.accuracyM)}`];
+  if (device.positionDescription && device.lastFixAt !== fix.at && hasLivePosition(device, nowMs)) {
+    const position = formatPosition(device.positionDescription, getLocale());
+    details.push(t('alertDetail.position.current', { name: device.wearerName, position }));
+  }
+  const isStale = isFixStale(fix.at, occurredAtMs);
+  return { fix, isStale, title: getAlertPositionText(alert), details };
+}
+
+function getRecordedFix({ lat, lng, accuracyM, fixAt }: Alert): AlertPosition['fix'] | null {
+  if (lat === null || lng === null || accuracyM === null || fixAt === null) return null;
+  return { lat, lng, accuracyM, at: fixAt };
+}
+
+function getAccuracyText(accuracyM: number): string {
+  return t('common.status.accuracy', { distance: formatDistance(accuracyM, getLocale()) });
+}
