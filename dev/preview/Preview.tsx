@@ -13,7 +13,12 @@ import { disabledKeyPinning, failingKeyPinning } from '../services/fakeKeyPinnin
 import { FakePushGateway, RefusingPushGateway } from '../services/FakePushGateway';
 import { loadPushToken } from '../services/loadPushToken';
 
-const pushOptions = { apiUrl: parameters.api, token: loadPushToken(), permission: parameters.push };
+const pushOptions = {
+  apiUrl: parameters.api,
+  token: loadPushToken(),
+  permission: parameters.push,
+  overridesDoNotDisturb: parameters.doNotDisturb !== 'blocking',
+};
 
 const services: AppServices = {
   apiUrl: parameters.api,

@@ -14,6 +14,7 @@ const parametersSchema = z.object({
   api: z.url().default(`http://${location.hostname}:${DEV_PORTS.api}`),
   insets: insetsSchema.prefault('0,0'),
   push: z.enum(['granted', 'requestable', 'denied']).default('granted'),
+  doNotDisturb: z.literal('blocking').optional(),
   photos: z.literal('denied').optional(),
   pinning: z.literal('failed').optional(),
 });

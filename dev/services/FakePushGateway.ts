@@ -21,6 +21,8 @@ interface FakePushGatewayOptions {
   token: string | Promise<string>;
   /** Defaults to "granted". */
   permission?: PushPermission;
+  /** Defaults to true. */
+  overridesDoNotDisturb?: boolean;
 }
 
 /**
@@ -33,6 +35,7 @@ export class FakePushGateway implements PushGateway {
   private readonly openHandlers = new Set<(data: PushData) => void>();
   private readonly queuedTaps: PushData[] = [];
   private permission: PushPermission;
+  private overridesDoNotDisturb: boolean;
   /** Undefined until the feed has been read once. */
   private knownDeliveryIds?: Set<string>;
   private pollTimer?: ReturnType<typeof setInterval>;
@@ -41,6 +44,7 @@ export class FakePushGateway implements PushGateway {
   constructor(options: FakePushGatewayOptions) {
     this.options = options;
     this.permission = options.permission ?? 'granted';
+    this.overridesDoNotDisturb = options.overridesDoNotDisturb ?? true;
   }
 
   getPermission(): Promise<PushPermission> {
@@ -54,6 +58,15 @@ export class FakePushGateway implements PushGateway {
 
   openSettings(): Promise<void> {
     this.setPermission('granted');
+    return Promise.resolve();
+  }
+
+  needsDoNotDisturbOverride(): Promise<boolean> {
+    return Promise.resolve(!this.overridesDoNotDisturb);
+  }
+
+  openEmergencyChannelSettings(): Promise<void> {
+    this.overridesDoNotDisturb = true;
     return Promise.resolve();
   }
 
@@ -119,7 +132,9 @@ export class FakePushGateway implements PushGateway {
     const previousIds = this.knownDeliveryIds;
     this.knownDeliveryIds = new Set(pushes.map(({ data }) => data.deliveryId));
     // The first read holds what was sent before this launch.
-    if (!previousIds || this.permission !== 'granted') return;
+    if (!previousIds) return;
+    // The server also sends to a phone that blocks notifications.
+    if (this.permission === 'requestable' || this.permission === 'denied') return;
     for (const push of pushes) {
       if (!previousIds.has(push.data.deliveryId)) this.emitPush(push);
     }

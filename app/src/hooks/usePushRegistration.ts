@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@nearwell/shared';
+import type { PushTokenResponse } from '@nearwell/shared';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { deletePushTokens, registerPushToken } from '../api/endpoints/pushTokens';
+import { registerPushToken } from '../api/endpoints/pushTokens';
 import { hasErrorCode, NetworkError } from '../api/errors';
 import { showErrorToast } from '../components/toast';
 import { getLocale } from '../localization/i18n';
@@ -58,13 +59,12 @@ async function refreshPushStatus(pushGateway: PushGateway): Promise<void> {
     const permission = await pushGateway.getPermission();
     if (permission === 'requestable' || permission === 'denied') {
       usePushStatusStore.setState({ status: permission });
-      // Without a token, the other caregivers see that this one's alerts are off. The next
-      // refresh repeats a failed deletion.
-      await deletePushTokens().catch(() => undefined);
+      // The server keeps pushing to this token, so an SOS arrives as soon as system settings allow
+      // it, even if the app stays closed. The next refresh repeats a failed upload.
+      await uploadPushToken(pushGateway, { isPermitted: false }).catch(() => undefined);
       return;
     }
-    const pushToken = await pushGateway.register();
-    const { isDeliverable } = await registerPushToken({ ...pushToken, locale: getLocale() });
+    const { isDeliverable } = await uploadPushToken(pushGateway, { isPermitted: true });
     const deliverableStatus = permission === 'silent' ? 'silent' : 'on';
     usePushStatusStore.setState({ status: isDeliverable ? deliverableStatus : 'unavailable' });
   } catch (error) {
@@ -72,4 +72,12 @@ async function refreshPushStatus(pushGateway: PushGateway): Promise<void> {
     const isOutage = error instanceof NetworkError || hasErrorCode(error, 'database_unavailable');
     if (!isOutage) usePushStatusStore.setState({ status: 'unavailable' });
   }
+}
+
+async function uploadPushToken(
+  pushGateway: PushGateway,
+  { isPermitted }: { isPermitted: boolean },
+): Promise<PushTokenResponse> {
+  const pushToken = await pushGateway.register();
+  return registerPushToken({ ...pushToken, locale: getLocale(), isPermitted });
 }

@@ -26,7 +26,11 @@ export interface PushGateway {
   /** Shows the system prompt, and resolves once the user has answered. */
   requestPermission: () => Promise<void>;
   openSettings: () => Promise<void>;
-  /** Rejects when the platform cannot issue a token. */
+  /** Resolves to true while Android's emergency channel does not override Do Not Disturb. */
+  needsDoNotDisturbOverride: () => Promise<boolean>;
+  /** Opens the page of Android's settings that has that override. */
+  openEmergencyChannelSettings: () => Promise<void>;
+  /** Needs no permission. Rejects when the platform cannot issue a token. */
   register: () => Promise<PushToken>;
   /** Reports that the token differs from the one that `register` last returned. */
   onTokenChange: (handler: () => void) => Unsubscribe;

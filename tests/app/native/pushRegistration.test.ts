@@ -103,11 +103,19 @@ if (Platform.OS === 'ios') {
     });
 
     it('asks for critical alerts after an update that adds the entitlement', async () => {
-      setPermissions({ ios: { allowsCriticalAlerts: null } });
+      setPermissions({ granted: true, ios: { allowsCriticalAlerts: null } });
 
       await createGateway({ hasCriticalAlertsEntitlement: true }).register();
 
       expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    });
+
+    it('shows no prompt when it registers before notifications are allowed', async () => {
+      setPermissions({ granted: false, ios: { allowsCriticalAlerts: null } });
+
+      await createGateway({ hasCriticalAlertsEntitlement: true }).register();
+
+      expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
     });
 
     it("opens the app's settings", async () => {
@@ -156,6 +164,29 @@ if (Platform.OS === 'ios') {
       setEmergencyChannel(channel);
 
       expect(await createGateway().getPermission()).toBe('silent');
+    });
+
+    it.each([
+      { bypassDnd: false, expectedResult: true },
+      { bypassDnd: true, expectedResult: false },
+    ])(
+      'needsDoNotDisturbOverride is $expectedResult when bypassDnd is $bypassDnd',
+      async ({ bypassDnd, expectedResult }) => {
+        setEmergencyChannel({ bypassDnd });
+
+        expect(await createGateway().needsDoNotDisturbOverride()).toBe(expectedResult);
+      },
+    );
+
+    it("opens the emergency channel's settings", async () => {
+      const sendIntent = jest.spyOn(Linking, 'sendIntent');
+
+      await createGateway().openEmergencyChannelSettings();
+
+      expect(sendIntent).toHaveBeenCalledWith('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+        { key: 'android.provider.extra.APP_PACKAGE', value: 'com.nearwell.app' },
+        { key: 'android.provider.extra.CHANNEL_ID', value: EMERGENCY_CHANNEL_ID },
+      ]);
     });
 
     it("opens the app's notification settings", async () => {

@@ -106,6 +106,38 @@ describe('Notifications', () => {
   });
 });
 
+describe('Do Not Disturb without an override', () => {
+  const WARNING = /^Do Not Disturb may silence an SOS/;
+
+  async function openAccountWithoutOverride() {
+    const pushGateway = new FakePushGateway({
+      apiUrl: backend.url,
+      token: randomUUID(),
+      overridesDoNotDisturb: false,
+    });
+    renderApp(await createCaregiver(backend), { pushGateway });
+    await pressButton('Account');
+  }
+
+  it('shows a warning on Ring on silent', async () => {
+    await openAccountWithoutOverride();
+
+    await pressButton(/^Ring on silent/);
+    await screen.findByText('Never miss an SOS call');
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('hides the warning once the override is turned on in system settings', async () => {
+    await openAccountWithoutOverride();
+
+    await pressButton(WARNING);
+    resumeApp();
+
+    await waitFor(() => expect(screen.queryByText(WARNING)).not.toBeOnTheScreen());
+  });
+});
+
 describe('Ring on silent', () => {
   it('gives the steps of this platform', async () => {
     await openAccount(await createCaregiver(backend));

@@ -77,9 +77,12 @@ describe('Caregivers', () => {
     await pressButton('Remove');
   }
 
-  it('marks a caregiver who has no push token', async () => {
+  it('marks a caregiver whose phone blocks notifications', async () => {
     const { owner, member } = await createFamily(backend);
-    await member.client.delete('/push-tokens').expect(204);
+    await member.client
+      .post('/push-tokens')
+      .send({ token: member.pushToken, platform: 'ios', isPermitted: false })
+      .expect(201);
 
     await openCaregivers(owner);
 

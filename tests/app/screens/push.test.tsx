@@ -6,7 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFamily } from '../../support/family';
 import type { Family } from '../../support/family';
 import { sendMessages } from '../../support/gateway';
-import { getAlerts } from '../../support/queries';
+import { getAlerts, getPushes } from '../../support/queries';
 import { goOffline, pressButton, resumeApp } from '../support/actions';
 import { backend } from '../support/backend';
 import { network } from '../support/network';
@@ -88,10 +88,38 @@ describe('notification permission', () => {
     expect(await screen.findByText(ALERTS_OFF)).toBeOnTheScreen();
   });
 
+  it('still offers "Turn on" when it is denied and the phone cannot get a token', async () => {
+    const pushGateway = new RefusingPushGateway(buildGatewayOptions());
+    const register = jest
+      .spyOn(pushGateway, 'register')
+      .mockRejectedValue(new Error('No push service'));
+
+    renderApp((await createFamily(backend)).owner, { pushGateway });
+    await waitFor(() => expect(register).toHaveBeenCalled());
+    await screen.findByText('Carmen');
+
+    expect(screen.getByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+  });
+
+  it('does not stop the server from sending an SOS while it is denied', async () => {
+    const { owner, device } = await createFamily(backend);
+    const gatewayOptions = buildGatewayOptions();
+    renderApp(owner, { pushGateway: new RefusingPushGateway(gatewayOptions) });
+    await waitFor(() => expect(network.requests.map(({ path }) => path)).toContain('/push-tokens'));
+    await waitFor(() => expect(network.pendingCount).toBe(0));
+
+    await sendMessages(backend, device, { type: 'sos' });
+
+    const pushes = await getPushes(backend, { ...owner, pushToken: gatewayOptions.token });
+    expect(pushes).toMatchObject([{ data: { type: 'sos' } }]);
+  });
+
   it('tells the other caregivers when it is denied', async () => {
     const { owner, member, device } = await createFamily(backend);
 
-    renderApp(member, { pushGateway: new RefusingPushGateway(buildGatewayOptions()) });
+    renderApp(member, {
+      pushGateway: new RefusingPushGateway({ apiUrl: backend.url, token: member.pushToken }),
+    });
 
     await waitFor(async () => {
       const response = await owner.client.get(`/devices/${device.id}/members`);

@@ -46,6 +46,12 @@ testState('account/offline-test-failed', async (context) => {
   await context.phone.getText(context.t('account.test.failed.title')).waitFor();
 });
 
+testState('account/do-not-disturb', async ({ family, phone, t }) => {
+  await phone.launchApp(family.owner, { doNotDisturb: 'blocking' });
+  await phone.pressButton(t('devices.openAccount'));
+  await phone.getText(t('account.doNotDisturb.title')).waitFor();
+});
+
 testState('account/alerts-off', async ({ family, phone, t }) => {
   await phone.launchApp(family.owner, { push: 'denied' });
   await phone.pressButton(t('devices.openAccount'));

@@ -20,7 +20,10 @@ testState('caregivers/owner', async (context) => {
     displayName: names.contact,
     email: 'rosa@example.com',
   });
-  await unreachableMember.client.delete('/push-tokens').expect(204);
+  await unreachableMember.client
+    .post('/push-tokens')
+    .send({ token: unreachableMember.pushToken, platform: 'ios', isPermitted: false })
+    .expect(201);
   await createInvite(family, INVITED_EMAIL);
   await openSettingsRow(context, TITLE_KEY);
   await phone.getText(t('caregivers.alertsOff')).waitFor();

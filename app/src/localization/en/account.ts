@@ -17,6 +17,10 @@ export const account = {
     unknown: 'Not checked yet',
     unknownHint: 'Nearwell checks as soon as it is online.',
   },
+  doNotDisturb: {
+    title: 'Do Not Disturb may silence an SOS',
+    hint: 'Tap here, then turn on Override Do Not Disturb.',
+  },
   test: {
     idle: { title: 'Send a test notification', hint: 'Check that alerts reach you.' },
     sent: { title: 'Test sent', hint: 'Keep this screen open until it arrives.' },

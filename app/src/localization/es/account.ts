@@ -20,6 +20,10 @@ export const account: Translation<typeof source> = {
     unknown: 'Aún sin comprobar',
     unknownHint: 'Nearwell lo comprobará en cuanto tenga conexión.',
   },
+  doNotDisturb: {
+    title: 'El modo No molestar puede silenciar un SOS',
+    hint: 'Toca aquí y activa la opción de ignorar No molestar.',
+  },
   test: {
     idle: { title: 'Enviar una prueba', hint: 'Comprueba que las alertas te llegan.' },
     sent: { title: 'Prueba enviada', hint: 'Deja esta pantalla abierta hasta que llegue.' },
@@ -31,7 +35,7 @@ export const account: Translation<typeof source> = {
     failed: { title: 'No se ha enviado la prueba' },
   },
   ringOnSilent: {
-    title: 'Sonar en silencio',
+    title: 'Que suene siempre',
     summary: 'Oye una llamada SOS también de noche.',
     introTitle: 'No pierdas una llamada SOS',
     introMessage:
@@ -41,7 +45,7 @@ export const account: Translation<typeof source> = {
     ios: {
       editContact: 'Abre ese contacto, toca Editar y luego Tono de llamada.',
       allowCalls: 'Activa Excepción por emergencia y toca OK.',
-      note: 'Sus llamadas sonarán en silencio y en cualquier modo de concentración.',
+      note: 'Sus llamadas sonarán aunque el teléfono esté silenciado o en un modo de concentración.',
     },
     android: {
       editContact: 'Abre ese contacto y toca la estrella.',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DoNotDisturbRow } from './DoNotDisturbRow';
 import { NotificationTestRow } from './NotificationTestRow';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -10,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useEnablePush } from '../../hooks/usePushRegistration';
 import { useAppNavigation } from '../../navigation/routes';
+import { useNeedsDoNotDisturbOverride } from '../../queries/notificationSettings';
 import { usePushStatusStore } from '../../stores/pushStatusStore';
 import type { PushStatus } from '../../stores/pushStatusStore';
 import { spacing } from '../../styles/layout';
@@ -18,11 +20,13 @@ export function NotificationsSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { status } = usePushStatusStore();
+  const needsDoNotDisturbOverride = useNeedsDoNotDisturbOverride();
 
   return (
     <Section title={t('account.notifications.title')}>
       <RowGroup>
         <PushStatusRow status={status} />
+        {status === 'on' && needsDoNotDisturbOverride && <DoNotDisturbRow />}
         {status === 'on' && <NotificationTestRow />}
         <ListRow
           leading={<IconTile icon="ring-volume" tone="accent" />}

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 
+import { DoNotDisturbRow } from './DoNotDisturbRow';
 import { AppText } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
+import { Card, RowGroup } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ICON_TILE_SIZE } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -19,12 +20,14 @@ import { Section } from '../../components/Section';
 import { showErrorToast } from '../../components/toast';
 import { WearerAvatar } from '../../components/WearerAvatar';
 import { useDevices } from '../../queries/devices';
+import { useNeedsDoNotDisturbOverride } from '../../queries/notificationSettings';
 import { radii, spacing } from '../../styles/layout';
 import { useColors } from '../../styles/useColors';
 
 export function RingOnSilentScreen(): ReactElement {
   const { t } = useTranslation();
   const devicesQuery = useDevices();
+  const needsDoNotDisturbOverride = useNeedsDoNotDisturbOverride();
   return (
     <Screen>
       <ScreenHeader title={t('account.ringOnSilent.title')} />
@@ -35,6 +38,11 @@ export function RingOnSilentScreen(): ReactElement {
             title={t('account.ringOnSilent.introTitle')}
             message={t('account.ringOnSilent.introMessage')}
           />
+          {needsDoNotDisturbOverride && (
+            <Card>
+              <DoNotDisturbRow />
+            </Card>
+          )}
           <Instructions />
           <PendantNumbers devices={devicesQuery.data} />
         </ScreenScrollView>

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { needsDoNotDisturbOverride, openEmergencyChannelSettings } from './push/androidChannels';
 import { getForegroundBehavior, subscribeToMessages, subscribeToTaps } from './push/messages';
 import {
   getPermission,
@@ -25,6 +26,8 @@ export function createPushGateway({
     getPermission,
     requestPermission: () => requestPermission(hasCriticalAlertsEntitlement),
     openSettings: () => openNotificationSettings(appId),
+    needsDoNotDisturbOverride,
+    openEmergencyChannelSettings: () => openEmergencyChannelSettings(appId),
 
     register: async () => {
       const token = String((await Notifications.getDevicePushTokenAsync()).data);

@@ -1,6 +1,7 @@
 import { EMERGENCY_CHANNEL_ID, EMERGENCY_SOUND_FILE, ROUTINE_CHANNEL_ID } from '@nearwell/shared';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
 
 import type { PushPermission } from '../../pushGateway';
 
@@ -40,4 +41,18 @@ export async function getEmergencyChannelPermission(): Promise<PushPermission> {
   const isSilent =
     channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
   return isSilent ? 'silent' : 'granted';
+}
+
+/** Android ignores the app's own `bypassDnd: true`, so the user has to turn the override on. */
+export async function needsDoNotDisturbOverride(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(EMERGENCY_CHANNEL_ID);
+  return channel?.bypassDnd === false;
+}
+
+export function openEmergencyChannelSettings(appId: string): Promise<void> {
+  return Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+    { key: 'android.provider.extra.APP_PACKAGE', value: appId },
+    { key: 'android.provider.extra.CHANNEL_ID', value: EMERGENCY_CHANNEL_ID },
+  ]);
 }

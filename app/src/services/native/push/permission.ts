@@ -32,14 +32,10 @@ export async function requestPermission(hasCriticalAlertsEntitlement: boolean): 
 
 /** Prompts a user who allowed notifications in a build that did not have the entitlement yet. */
 export async function resolveCriticalAlertsConsent(): Promise<boolean> {
-  if ((await readCriticalAlertsConsent()) === null) await requestPermission(true);
-  return (await readCriticalAlertsConsent()) === true;
-}
-
-/** Resolves to null if iOS has never asked. */
-async function readCriticalAlertsConsent(): Promise<boolean | null> {
-  const { ios } = await Notifications.getPermissionsAsync();
-  return ios ? ios.allowsCriticalAlerts : false;
+  const { granted, ios } = await Notifications.getPermissionsAsync();
+  // `allowsCriticalAlerts` is null until iOS has asked.
+  if (granted && ios?.allowsCriticalAlerts === null) await requestPermission(true);
+  return (await Notifications.getPermissionsAsync()).ios?.allowsCriticalAlerts === true;
 }
 
 export function openNotificationSettings(appId: string): Promise<void> {
