@@ -1,3 +1,6 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Notification, NotificationResponse } from 'expo-notifications';
 
 import { createGateway, notifications } from './pushSupport';
@@ -40,7 +43,8 @@ function getForegroundBehavior(type: string) {
   return handler!.handleNotification(buildNotification({ ...SOS_DATA, type }));
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   notifications.getLastNotificationResponse.mockReturnValue(null);
 });
 
@@ -90,51 +94,80 @@ describe('a push in the foreground', () => {
 });
 
 describe('a tap', () => {
-  it('is reported while the app runs', () => {
+  it('is reported while the app runs', async () => {
     const handler = jest.fn();
     createGateway().onOpen(handler);
 
     emitTap(SOS_DATA);
+    await flushPromises();
 
     expect(handler).toHaveBeenCalledWith(SOS_DATA);
   });
 
-  it('is reported when it launched the app before the handler existed', () => {
+  it('is reported when it launched the app before the handler existed', async () => {
     const handler = jest.fn();
     storeTap(SOS_DATA);
 
     createGateway().onOpen(handler);
+    await flushPromises();
 
     expect(handler).toHaveBeenCalledWith(SOS_DATA);
   });
 
-  it('is reported once when it is both stored and emitted', () => {
+  it('is reported once when it is both stored and emitted', async () => {
     const handler = jest.fn();
     storeTap(SOS_DATA);
     createGateway().onOpen(handler);
 
     emitTap(SOS_DATA);
+    await flushPromises();
 
     expect(handler).toHaveBeenCalledTimes(1);
   });
 
-  it('is not replayed to a later handler', () => {
+  it('is not replayed to a later handler', async () => {
     const gateway = createGateway();
     const laterHandler = jest.fn();
     storeTap(SOS_DATA);
     gateway.onOpen(jest.fn());
 
     gateway.onOpen(laterHandler);
+    await flushPromises();
 
     expect(laterHandler).not.toHaveBeenCalled();
   });
 
-  it('is reported again for a reminder of the same alert', () => {
+  it('is not reported again when the system replays it after a restart', async () => {
+    const handler = jest.fn();
+    storeTap(SOS_DATA);
+    createGateway().onOpen(jest.fn());
+    await flushPromises();
+
+    storeTap(SOS_DATA);
+    createGateway().onOpen(handler);
+    await flushPromises();
+
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('is reported when the storage fails', async () => {
+    const handler = jest.fn();
+    jest.mocked(AsyncStorage).setItem.mockRejectedValueOnce(new Error('The disk is full'));
+    createGateway().onOpen(handler);
+
+    emitTap(SOS_DATA);
+    await flushPromises();
+
+    expect(handler).toHaveBeenCalledWith(SOS_DATA);
+  });
+
+  it('is reported again for a reminder of the same alert', async () => {
     const handler = jest.fn();
     createGateway().onOpen(handler);
     emitTap(SOS_DATA);
 
     emitTap({ ...SOS_DATA, deliveryId: 'delivery-2' });
+    await flushPromises();
 
     expect(handler).toHaveBeenCalledTimes(2);
   });
