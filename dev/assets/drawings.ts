@@ -1,4 +1,8 @@
-import { dotSizes, MARKER_OUTLINE_COLOR } from '@nearwell/app/src/components/map/overlayStyle';
+import {
+  dotSizes,
+  getAccuracyFill,
+  MARKER_OUTLINE_COLOR,
+} from '@nearwell/app/src/components/map/overlayStyle';
 import { HEART_PATH, PIN_PATH } from '@nearwell/app/src/screens/auth/logoPaths';
 import { lightColors } from '@nearwell/app/src/styles/colors';
 
@@ -37,8 +41,9 @@ export function drawSplash(tileColor: string): string {
 export function drawPositionDot(color: string): string {
   const radius = dotSizes.diameter / 2;
   return wrapSvg(
-    dotSizes.diameter,
-    `<circle r="${radius}" fill="${MARKER_OUTLINE_COLOR}"/>
+    dotSizes.haloDiameter,
+    `<circle r="${dotSizes.haloDiameter / 2}" fill="${getAccuracyFill(color)}"/>
+     <circle r="${radius}" fill="${MARKER_OUTLINE_COLOR}"/>
      <circle r="${radius - dotSizes.outlineWidth}" fill="${color}"/>`,
   );
 }

@@ -27,9 +27,9 @@ async function writePng(fileName: string, sizePx: number, svg: string): Promise<
 
 async function writeDot(name: string, color: string): Promise<void> {
   const svg = drawPositionDot(color);
-  await writePng(`map/dot_${name}.png`, dotSizes.diameter, svg);
-  await writePng(`map/dot_${name}@2x.png`, 2 * dotSizes.diameter, svg);
-  await writePng(`map/dot_${name}@3x.png`, 3 * dotSizes.diameter, svg);
+  await writePng(`map/dot_${name}.png`, dotSizes.haloDiameter, svg);
+  await writePng(`map/dot_${name}@2x.png`, 2 * dotSizes.haloDiameter, svg);
+  await writePng(`map/dot_${name}@3x.png`, 3 * dotSizes.haloDiameter, svg);
 }
 
 await mkdir(path.join(OUTPUT_DIRECTORY, 'map'), { recursive: true });

@@ -50,11 +50,11 @@ export function MarkerLayer({
       )}
       {pin && (
         <>
-          <Marker point={toScreenPoint(pin)} isAbovePoint>
-            <AvatarBubble pin={pin} colors={colors} />
-          </Marker>
           <Marker point={toScreenPoint(pin)}>
             <PositionDot tone={pin.tone} colors={colors} />
+          </Marker>
+          <Marker point={toScreenPoint(pin)} isAbovePoint>
+            <AvatarBubble pin={pin} colors={colors} />
           </Marker>
         </>
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dotSizes, MARKER_OUTLINE_COLOR } from './overlayStyle';
+import { dotSizes, getAccuracyFill, MARKER_OUTLINE_COLOR } from './overlayStyle';
 import type { OverlayColors } from './overlayStyle';
 import type { MapPoint, PinTone } from '../../services/map';
 import { radii } from '../../styles/layout';
@@ -12,8 +12,12 @@ interface DotProps {
 }
 
 export function PositionDot({ tone, colors }: DotProps & { tone: PinTone }): ReactElement {
-  const backgroundColor = colors.pin[tone];
-  return <View testID={`map-pin-${tone}`} style={[styles.position, { backgroundColor }]} />;
+  const color = colors.pin[tone];
+  return (
+    <View style={[styles.halo, { backgroundColor: getAccuracyFill(color) }]}>
+      <View testID={`map-pin-${tone}`} style={[styles.position, { backgroundColor: color }]} />
+    </View>
+  );
 }
 
 export function RouteStartDot({ colors }: DotProps): ReactElement {
@@ -44,6 +48,13 @@ export function SelectedPointDot({ point, colors }: DotProps & { point: MapPoint
 }
 
 const styles = StyleSheet.create({
+  halo: {
+    width: dotSizes.haloDiameter,
+    height: dotSizes.haloDiameter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   position: {
     width: dotSizes.diameter,
     height: dotSizes.diameter,

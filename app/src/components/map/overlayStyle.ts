@@ -20,7 +20,7 @@ export interface OverlayColors {
 export const MARKER_OUTLINE_COLOR = '#FFFFFF';
 
 /** In points, like the stroke widths and the dash pattern. */
-export const dotSizes = { diameter: 18, outlineWidth: 3 } as const;
+export const dotSizes = { diameter: 18, outlineWidth: 3, haloDiameter: 52 } as const;
 export const strokeWidths = { zone: 1.5, route: 4.5, routeCasing: 8, routeGap: 3 } as const;
 export const ROUTE_GAP_DASH_PATTERN = [6, 7];
 
@@ -65,6 +65,7 @@ export function getOverlayColors(theme: MapTheme, isMuted = false): OverlayColor
   return overlayColors[theme][isMuted ? 'muted' : 'normal'];
 }
 
+/** Returns the translucent fill of the accuracy circle and of the position dot's halo. */
 export function getAccuracyFill(pinColor: string): string {
   return pinColor + ACCURACY_FILL_ALPHA_HEX;
 }

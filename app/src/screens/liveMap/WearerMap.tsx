@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getCameraRadiusM } from './cameraRadius';
 import { getAlertPinTone } from '../../components/alertAppearance';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -18,7 +19,6 @@ import { useServices } from '../../services/appServices';
 import type { MapCamera } from '../../services/map';
 import { radii, shadows, sizes, spacing } from '../../styles/layout';
 
-const CAMERA_RADIUS_M = 340;
 const SMALL_SCREEN_CAMERA_RADIUS_M = 110;
 
 interface WearerMapProps {
@@ -43,7 +43,7 @@ export function WearerMap({ fix, emergency, isSatellite, padding }: WearerMapPro
   const isSmallScreen = useIsSmallScreen();
   const fixCamera = useFixCamera(
     fix,
-    isSmallScreen ? SMALL_SCREEN_CAMERA_RADIUS_M : CAMERA_RADIUS_M,
+    isSmallScreen ? SMALL_SCREEN_CAMERA_RADIUS_M : getCameraRadiusM(fix, zones ?? []),
   );
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
   // The copy makes a recentre move the map even though the fix has not changed.

@@ -7,7 +7,7 @@ export const zIndexes = {
   zoneLabel: 5,
   routeStart: 6,
   routeEnd: 7,
-  avatarBubble: 8,
-  positionDot: 9,
+  positionDot: 8,
+  avatarBubble: 9,
   selectedPoint: 10,
 } as const;
