@@ -1,5 +1,6 @@
 import type { MapProps } from '@nearwell/app/src/services/map';
 import { NativeMap } from '@nearwell/app/src/services/native/NativeMap';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import MapView from 'react-native-maps';
@@ -25,7 +26,7 @@ export function getMapViewProps() {
 
 /** Renders a map of 400 by 800 points whose native view has not reported readiness. */
 export function renderLoadingMap(props: Partial<MapProps> = {}) {
-  render(<NativeMap {...DEFAULT_PROPS} {...props} />);
+  render(<NativeMap {...DEFAULT_PROPS} {...props} />, { wrapper: NavigationContainer });
   fireEvent(screen.getByRole('img', { name: 'Map' }), 'layout', {
     nativeEvent: { layout: { width: 400, height: 800 } },
   });

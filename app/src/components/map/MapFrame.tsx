@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 
@@ -10,7 +10,7 @@ import { useIsDarkTheme } from '../../styles/useColors';
 interface MapFrameProps {
   accessibilityLabel: string;
   /** Called once the frame has a size, because a camera cannot be fitted without one. */
-  children: (size: MapSize) => ReactElement;
+  children: (size: MapSize) => ReactNode;
 }
 
 /** Fills its parent, and presents the map inside it to screen readers as one labelled image. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -27,14 +28,19 @@ export function canMountNativeMap(): boolean {
 
 export function NativeMap(props: MapProps): ReactElement {
   const isDarkTheme = useIsDarkTheme();
+  // Android detaches the views of a screen that loses focus. react-native-maps creates the map
+  // again on each reattachment, and loses its overlays if it is detached before that has finished.
+  const shouldMountMap = useIsFocused() || Platform.OS !== 'android';
   return (
     // A failing map must not take an SOS screen down with it.
     <ErrorBoundary fallback={<UnavailableMap {...props} />}>
       <MapFrame accessibilityLabel={props.accessibilityLabel}>
-        {(size) => (
-          // Android reads `userInterfaceStyle` only when it creates the map, hence the key.
-          <SizedMap key={String(isDarkTheme)} {...props} size={size} isDarkTheme={isDarkTheme} />
-        )}
+        {(size) =>
+          shouldMountMap && (
+            // Android reads `userInterfaceStyle` only when it creates the map, hence the key.
+            <SizedMap key={String(isDarkTheme)} {...props} size={size} isDarkTheme={isDarkTheme} />
+          )
+        }
       </MapFrame>
     </ErrorBoundary>
   );
