@@ -3,6 +3,7 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -29,10 +30,14 @@ export interface SheetProps extends PropsWithChildren {
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const isScreenFocused = useIsFocused();
+  const { showBoundary } = useErrorBoundary();
   if (!isScreenFocused) return null;
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      {/* The portal renders outside the screen's error boundary, so this forwards an error to it. */}
+      <ErrorBoundary fallback={null} onError={showBoundary}>
+        <SheetOverlay {...props} />
+      </ErrorBoundary>
     </Portal>
   );
 }

@@ -18,6 +18,7 @@ import { useColors, useIsDarkTheme } from '../styles/useColors';
 
 export function RootNavigator(): ReactElement | null {
   const session = useSessionStore();
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     if (session.status !== 'restoring') SplashScreen.hide();
@@ -31,8 +32,13 @@ export function RootNavigator(): ReactElement | null {
     case 'signed_out':
       return <SignedOutRoot />;
     case 'signed_in':
-      // The key gives each session its own query cache and navigation state.
-      return <SignedInRoot key={session.token} />;
+      // The key gives each session, and each restart, its own query cache and navigation state.
+      return (
+        <SignedInRoot
+          key={`${session.token}:${restartCount}`}
+          onRestart={() => setRestartCount(restartCount + 1)}
+        />
+      );
   }
 }
 
@@ -50,7 +56,7 @@ function SignedOutRoot(): ReactElement {
   );
 }
 
-function SignedInRoot(): ReactElement {
+function SignedInRoot({ onRestart }: { onRestart: () => void }): ReactElement {
   const theme = useNavigationTheme();
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
@@ -63,7 +69,7 @@ function SignedInRoot(): ReactElement {
           theme={theme}
           onReady={() => setIsNavigationReady(true)}
         >
-          <MainNavigator />
+          <MainNavigator onRestart={onRestart} />
         </NavigationContainer>
       </SheetHost>
       {isNavigationReady && <SessionListeners />}
