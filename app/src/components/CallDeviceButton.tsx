@@ -9,7 +9,7 @@ import { useDial } from '../hooks/useDial';
 import { useAppNavigation } from '../navigation/routes';
 import { useAccount } from '../queries/account';
 
-interface Remedy {
+interface AutoAnswerHelp {
   hint?: string;
   action?: { label: string; open: () => void };
 }
@@ -19,7 +19,7 @@ export function CallDeviceButton(): ReactElement {
   const { t } = useTranslation();
   const device = useCurrentDevice();
   const dial = useDial();
-  const { hint, action } = useAutoAnswerRemedy();
+  const { hint, action } = useAutoAnswerHelp();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
   function callDevice(): void {
@@ -56,7 +56,7 @@ export function CallDeviceButton(): ReactElement {
 }
 
 /** Returns how this caregiver gets onto the auto-answer list. */
-function useAutoAnswerRemedy(): Remedy {
+function useAutoAnswerHelp(): AutoAnswerHelp {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: deviceId, role } = useCurrentDevice();

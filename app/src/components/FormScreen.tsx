@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  useKeyboardState,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { FormStatus } from './FormStatus';
 import type { FormStatusProps } from './FormStatus';
 import { Screen, ScreenFooter } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
+import { useFormFooter } from '../hooks/useFormFooter';
 import { useLayoutHeight } from '../hooks/useLayoutHeight';
 import { spacing } from '../styles/layout';
 
@@ -35,12 +30,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const navigation = useNavigation();
   const [footerHeight, onFooterLayout] = useLayoutHeight();
-  // The keyboard covers the home indicator, so the footer can sink by its extra padding.
-  const footerOverlap = Math.max(0, useBottomInset() - spacing.lg);
-  const isSmallScreen = useIsSmallScreen();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  // On a small screen, the status and the keyboard together would cover the focused field.
-  const hasRoomForStatus = !(isSmallScreen && isKeyboardVisible);
+  const { keyboardOverlap, hasRoomForStatus } = useFormFooter();
 
   useEffect(() => {
     if (error) Keyboard.dismiss();
@@ -51,13 +41,13 @@ export function FormScreen({
     <Screen>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - footerOverlap + FIELD_CLEARANCE}
+        bottomOffset={footerHeight - keyboardOverlap + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: footerOverlap }} onLayout={onFooterLayout}>
+      <KeyboardStickyView offset={{ opened: keyboardOverlap }} onLayout={onFooterLayout}>
         <ScreenFooter>
           {hasRoomForStatus && <FormStatus error={error} offlineText={offlineText} />}
           {actions}

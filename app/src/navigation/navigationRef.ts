@@ -16,23 +16,23 @@ export function getVisibleAlertId(): string | undefined {
 export function openAlert(params: MainRoutes['AlertDetail']): void {
   if (getVisibleAlertId() === params.alertId) return;
   Keyboard.dismiss();
-  const isBeneath = getRouteBeneath()?.params?.alertId === params.alertId;
+  const isPreviousRoute = getPreviousRoute()?.params?.alertId === params.alertId;
   // Switching between two emergencies would otherwise grow the stack without limit.
-  const canPop = isBeneath && getVisibleAlertId() !== undefined;
+  const canPop = isPreviousRoute && getVisibleAlertId() !== undefined;
   navigationRef.dispatch(canPop ? StackActions.pop() : StackActions.push('AlertDetail', params));
 }
 
 /** Swaps Alert detail for the Live map. A reminder reopens the alert, so keeping it would stack copies. */
 export function replaceWithLiveMap(deviceId: string): void {
-  const route = getRouteBeneath();
-  const isBeneath = route?.name === 'Device' && route.params?.deviceId === deviceId;
+  const route = getPreviousRoute();
+  const isPreviousRoute = route?.name === 'Device' && route.params?.deviceId === deviceId;
   const params = { deviceId, screen: 'Tabs', params: { screen: 'LiveMap' } };
   navigationRef.dispatch(
-    isBeneath ? StackActions.popTo('Device', params) : StackActions.replace('Device', params),
+    isPreviousRoute ? StackActions.popTo('Device', params) : StackActions.replace('Device', params),
   );
 }
 
-function getRouteBeneath():
+function getPreviousRoute():
   { name: string; params?: { deviceId?: string; alertId?: string } } | undefined {
   return navigationRef.getRootState()?.routes.at(-2);
 }

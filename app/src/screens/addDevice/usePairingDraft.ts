@@ -49,6 +49,10 @@ export function usePairingDraft(): PairingDraft {
     resetOptions: { keepDirtyValues: true },
   });
 
+  // Reading `formState` subscribes to it, so neither read may be short-circuited.
+  const isDeviceFormDirty = deviceForm.formState.isDirty;
+  const isWearerFormDirty = wearerForm.formState.isDirty;
+
   return {
     deviceForm,
     wearerForm,
@@ -56,7 +60,7 @@ export function usePairingDraft(): PairingDraft {
     photo,
     setPhoto,
     // The SOS step cannot be reached without a wearer name.
-    isDirty: [deviceForm.formState.isDirty, wearerForm.formState.isDirty].includes(true),
+    isDirty: isDeviceFormDirty || isWearerFormDirty,
     buildClaim: () =>
       createClaimRequestSchema(region).parse({
         ...deviceForm.getValues(),

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormStatus } from '../../components/FormStatus';
 import { ScreenFooter } from '../../components/Screen';
+import { useFormFooter } from '../../hooks/useFormFooter';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { radii, shadows, spacing } from '../../styles/layout';
 import { useColors } from '../../styles/useColors';
@@ -32,14 +33,12 @@ export function ZoneEditorPanel({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isSmallScreen = useIsSmallScreen();
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const hasRoomForStatus = !(isSmallScreen && isKeyboardVisible);
+  const { keyboardOverlap, hasRoomForStatus } = useFormFooter();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the home indicator, so the footer can sink by its extra padding.
-      keyboardVerticalOffset={Math.min(0, spacing.lg - insets.bottom)}
+      keyboardVerticalOffset={-keyboardOverlap}
       pointerEvents="box-none"
       style={[styles.container, { paddingTop: insets.top }]}
     >
