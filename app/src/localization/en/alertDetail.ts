@@ -20,7 +20,7 @@ export const alertDetail = {
   acknowledgedBy: '{{name}} acknowledged',
   acknowledgedByYou: 'You acknowledged',
   acknowledgedFor: 'You acknowledged the alert for {{name}}',
-  notAcknowledged: 'The others have not been told.',
+  notAcknowledged: 'The others cannot see that you are on it.',
   fallUnconfirmed: 'We could not check whether it was cancelled. Call now.',
   acknowledgedAfter: '{{time}}, after {{elapsed}}',
   callCaregiver: 'Call {{name}}',

@@ -34,10 +34,11 @@ export const common = {
     offline: 'Offline',
     updatedJustNow: 'Updated under a minute ago',
     updatedAgo: 'Updated {{elapsed}} ago',
-    insecureHint: 'Nothing was sent. Try another network.',
+    insecureHint: 'This screen cannot update. Try another network.',
     alertsOff: 'Emergency alerts are off',
     alertsSilent: 'The emergency alarm sound is off',
     alertsUnavailable: 'You will only see alerts while the app is open.',
+    alertsNotCheckedHint: 'A new SOS or fall may not show here.',
     turnOn: 'Turn on',
   },
   time: {

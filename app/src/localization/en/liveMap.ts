@@ -25,5 +25,6 @@ export const liveMap = {
   addHome: 'Add Home',
   homeZoneName: 'Home',
   todaysAlerts: 'Today’s alerts',
+  checkingAlerts: 'Checking for alerts…',
   noAlertsToday: 'No alerts today.',
 } as const;

@@ -23,7 +23,7 @@ export const alertDetail: Translation<typeof source> = {
   acknowledgedBy: '{{name}} se hizo cargo',
   acknowledgedByYou: 'Te hiciste cargo',
   acknowledgedFor: 'Te encargas de la alerta de {{name}}',
-  notAcknowledged: 'Los demás aún no lo saben.',
+  notAcknowledged: 'Aún no consta que te encargas.',
   fallUnconfirmed: 'No hemos podido comprobar si se ha cancelado. Llama ahora.',
   acknowledgedAfter: '{{time}}, tras {{elapsed}}',
   callCaregiver: 'Llamar a {{name}}',

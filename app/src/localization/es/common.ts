@@ -37,10 +37,11 @@ export const common: Translation<typeof source> = {
     offline: 'Sin conexión',
     updatedJustNow: 'Datos de hace menos de 1 min',
     updatedAgo: 'Datos de hace {{elapsed}}',
-    insecureHint: 'No se ha enviado nada. Prueba con otra red.',
+    insecureHint: 'Esta pantalla no se actualiza. Prueba con otra red.',
     alertsOff: 'Alertas de emergencia desactivadas',
     alertsSilent: 'El sonido de las emergencias está desactivado',
     alertsUnavailable: 'Solo verás las alertas con la aplicación abierta.',
+    alertsNotCheckedHint: 'Un SOS o una caída podrían no aparecer aquí.',
     turnOn: 'Activar',
   },
   time: {

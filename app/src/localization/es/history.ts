@@ -38,7 +38,7 @@ export const history: Translation<typeof source> = {
   },
   outliers_one: 'No se muestra {{count}} posición improbable.',
   outliers_other: 'No se muestran {{count}} posiciones improbables.',
-  incomplete: 'Sin cargar de {{time}} en adelante',
+  incomplete: 'Sin actualizar de {{time}} en adelante',
   empty: {
     title: 'Sin movimiento registrado este día',
     message:

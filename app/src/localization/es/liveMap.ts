@@ -29,5 +29,6 @@ export const liveMap: Translation<typeof source> = {
   addHome: 'Añadir Casa',
   homeZoneName: 'Casa',
   todaysAlerts: 'Alertas de hoy',
+  checkingAlerts: 'Comprobando las alertas…',
   noAlertsToday: 'Hoy no hay alertas.',
 };
