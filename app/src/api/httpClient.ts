@@ -1,5 +1,5 @@
 import { errorResponseSchema, SERVER_TIME_HEADER } from '@nearwell/shared';
-import axios from 'axios';
+import axios, { isCancel } from 'axios';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
@@ -46,7 +46,10 @@ export async function requestJson<Body>(
   return schema.parse(await sendRequest(config));
 }
 
-/** Every backend request goes through here. Rejects with an ApiError or a NetworkError. */
+/**
+ * Every backend request goes through here. Rejects with an ApiError or a NetworkError, or with
+ * axios's CanceledError once `config.signal` aborts.
+ */
 export async function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
   if (!options || !(await isPinningActive)) {
     markInsecure();
@@ -85,6 +88,7 @@ async function receiveResponse(config: AxiosRequestConfig): Promise<AxiosRespons
     if (Date.now() - sentAtMs <= MAX_CLOCK_SYNC_ROUND_TRIP_MS) syncServerClock(serverTime);
     return response;
   } catch (error) {
+    if (isCancel(error)) throw error;
     markOffline();
     throw new NetworkError(`No response to ${String(config.url)}`, { cause: error });
   }

@@ -12,7 +12,10 @@ import {
 import { useServices } from '../services/appServices';
 import { endSession } from '../session';
 
-const accountQuery = queryOptions({ queryKey: ['account'], queryFn: getAccount });
+const accountQuery = queryOptions({
+  queryKey: ['account'],
+  queryFn: ({ signal }) => getAccount(signal),
+});
 
 export function useAccount(): UseQueryResult<Account> {
   return useQuery(accountQuery);

@@ -4,6 +4,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import {
   queryOptions,
   useInfiniteQuery,
+  useIsRestoring,
   useMutation,
   useQuery,
   useQueryClient,
@@ -43,14 +44,21 @@ const DETAIL_POLL_INTERVALS_MS: Record<AlertState, number | false> = {
 
 const emergenciesQuery = queryOptions({
   queryKey: ['emergencies'],
-  queryFn: async () => {
-    const { items } = await listAlerts({ states: UNRESOLVED_STATES, types: EMERGENCY_TYPES });
+  queryFn: async ({ signal }) => {
+    const { items } = await listAlerts(
+      { states: UNRESOLVED_STATES, types: EMERGENCY_TYPES },
+      signal,
+    );
     return items;
   },
 });
 
+export function isUnresolved(alert: Alert): boolean {
+  return UNRESOLVED_STATES.includes(alert.state);
+}
+
 export function isActiveEmergency(alert: Alert): boolean {
-  return isEmergencyType(alert.type) && UNRESOLVED_STATES.includes(alert.state);
+  return isEmergencyType(alert.type) && isUnresolved(alert);
 }
 
 /** Polls the pending and open SOS and fall alerts of all devices. The app has one such poll. */
@@ -63,14 +71,29 @@ export function useEmergencies(): Alert[] {
   return useQuery({ ...emergenciesQuery, enabled: false }).data ?? [];
 }
 
+export function useDeviceEmergencies(deviceId: string): Alert[] {
+  return useEmergencies().filter((alert) => alert.deviceId === deviceId);
+}
+
+export function useOtherEmergencies(alertId: string): Alert[] {
+  return useEmergencies().filter((alert) => alert.id !== alertId);
+}
+
+/** Returns whether the last completed emergency poll failed. */
+export function useHasEmergencyPollFailed(): boolean {
+  // A query without data clears `isError` at the start of each poll, which would flicker.
+  const { isFetched, isSuccess } = useQuery({ ...emergenciesQuery, enabled: false });
+  return isFetched && !isSuccess;
+}
+
 export function useAlertList(
   deviceId: string,
   filter: AlertFilter,
 ): UseInfiniteQueryResult<Alert[]> {
   return useInfiniteQuery({
     queryKey: getDeviceKey(deviceId, 'alerts', 'list', filter),
-    queryFn: ({ pageParam }) =>
-      listAlerts({ ...FILTER_QUERIES[filter], deviceId, cursor: pageParam }),
+    queryFn: ({ pageParam, signal }) =>
+      listAlerts({ ...FILTER_QUERIES[filter], deviceId, cursor: pageParam }, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
@@ -95,10 +118,17 @@ export function useLatestAlerts(deviceId: string): UseInfiniteQueryResult<Alert[
 /** Starts from the copy in any cached list, so that the screen opens at once, and offline. */
 export function useAlert(deviceId: string, alertId: string): UseQueryResult<Alert> {
   const queryClient = useQueryClient();
+  const isRestoringCache = useIsRestoring();
+  useFocusEffect(
+    useCallback(() => {
+      // `initialData` is ignored once an earlier visit has cached the alert.
+      if (!isRestoringCache) storeNewerListedAlert(queryClient, deviceId, alertId);
+    }, [queryClient, deviceId, alertId, isRestoringCache]),
+  );
   return useQuery({
     queryKey: getAlertKey(deviceId, alertId),
-    queryFn: async () => {
-      const alert = await getAlert(alertId);
+    queryFn: async ({ signal }) => {
+      const alert = await getAlert(alertId, signal);
       storeInEmergencies(queryClient, alert);
       return alert;
     },
@@ -152,6 +182,15 @@ function storeInEmergencies(queryClient: QueryClient, alert: Alert): void {
       ?.map((listed) => (listed.id === alert.id ? alert : listed))
       .filter(isActiveEmergency),
   );
+}
+
+function storeNewerListedAlert(queryClient: QueryClient, deviceId: string, alertId: string): void {
+  const queryKey = getAlertKey(deviceId, alertId);
+  const listed = findListedAlert(queryClient, deviceId, alertId);
+  const cachedUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  if (listed && listed.dataUpdatedAt > cachedUpdatedAt) {
+    queryClient.setQueryData(queryKey, listed.alert, { updatedAt: listed.dataUpdatedAt });
+  }
 }
 
 function findListedAlert(

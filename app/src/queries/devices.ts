@@ -32,7 +32,7 @@ export function getDeviceKey(deviceId: string, ...parts: string[]): QueryKey {
 export function useDevices(): UseQueryResult<Device[]> {
   return useQuery({
     queryKey: DEVICE_LIST_KEY,
-    queryFn: ({ client }) => loadDevices(client),
+    queryFn: ({ client, signal }) => loadDevices(client, signal),
     enabled: useIsFocused(),
     refetchInterval: POLL_INTERVAL_MS,
   });
@@ -103,8 +103,8 @@ export function evictDevice(queryClient: QueryClient, deviceId: string): Promise
 function getDeviceQuery(deviceId: string): UseQueryOptions<Device> {
   return {
     queryKey: getDeviceKey(deviceId, 'latest'),
-    queryFn: async ({ client }) => {
-      const device = await getLatestDevice(deviceId);
+    queryFn: async ({ client, signal }) => {
+      const device = await getLatestDevice(deviceId, signal);
       storeInDeviceList(client, device);
       return device;
     },
@@ -112,9 +112,9 @@ function getDeviceQuery(deviceId: string): UseQueryOptions<Device> {
 }
 
 /** Also caches each device by itself, so that its map opens at once, and offline. */
-async function loadDevices(queryClient: QueryClient): Promise<Device[]> {
+async function loadDevices(queryClient: QueryClient, signal: AbortSignal): Promise<Device[]> {
   const previousDevices = queryClient.getQueryData<Device[]>(DEVICE_LIST_KEY) ?? [];
-  const devices = await listDevices();
+  const devices = await listDevices(signal);
 
   for (const device of devices) queryClient.setQueryData(getDeviceKey(device.id, 'latest'), device);
   for (const { id } of previousDevices) {

@@ -35,7 +35,7 @@ export function useDayTrack(device: Device, day: Day): DayTrackQuery {
   });
   const serverQuery = useQuery({
     queryKey: getDeviceKey(id, 'fixes', timeZone, day),
-    queryFn: () => loadDayTrack(device, day),
+    queryFn: ({ signal }) => loadDayTrack(device, day, signal),
     enabled: useIsFocused(),
     refetchInterval: ({ state }) =>
       state.data && isTrackComplete(state.data, day, timeZone) ? false : DAY_POLL_INTERVAL_MS,
@@ -51,9 +51,9 @@ export function useDayTrack(device: Device, day: Day): DayTrackQuery {
   };
 }
 
-async function loadDayTrack(device: Device, day: Day): Promise<DayTrack> {
+async function loadDayTrack(device: Device, day: Day, signal: AbortSignal): Promise<DayTrack> {
   const requestedAtMs = Date.now();
-  const fixes = await listFixes(device.id, day);
+  const fixes = await listFixes(device.id, day, signal);
   // The request's time, because a response can wait overnight for a suspended app.
   const loadedAtMs = requestedAtMs + useServerClockStore.getState().offsetMs;
   const track = { points: fixes.map(toTrackPoint), loadedAtMs };

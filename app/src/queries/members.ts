@@ -25,7 +25,10 @@ export interface Members {
 export function getMembersQuery(
   deviceId: string,
 ): Pick<UseQueryOptions<Membership[]>, 'queryKey' | 'queryFn'> {
-  return { queryKey: getDeviceKey(deviceId, 'members'), queryFn: () => listMemberships(deviceId) };
+  return {
+    queryKey: getDeviceKey(deviceId, 'members'),
+    queryFn: ({ signal }) => listMemberships(deviceId, signal),
+  };
 }
 
 export function useMembers(deviceId: string): UseQueryResult<Members> {

@@ -18,7 +18,7 @@ export function usePhoneList<Entry extends PhoneEntry>(
 ): UseQueryResult<Entry[]> {
   return useQuery({
     queryKey: getDeviceKey(deviceId, list.path),
-    queryFn: () => getPhoneList(deviceId, list),
+    queryFn: ({ signal }) => getPhoneList(deviceId, list, signal),
     enabled: useIsFocused() && isEnabled,
   });
 }

@@ -16,7 +16,7 @@ interface PhotoChange {
 export function useWearerPhoto({ id, wearerPhotoUrl }: Device): string | undefined {
   return useQuery({
     queryKey: getDeviceKey(id, 'photo', wearerPhotoUrl ?? ''),
-    queryFn: wearerPhotoUrl ? () => downloadPhoto(wearerPhotoUrl) : skipToken,
+    queryFn: wearerPhotoUrl ? ({ signal }) => downloadPhoto(wearerPhotoUrl, signal) : skipToken,
     // The URL changes with the photo.
     staleTime: Infinity,
   }).data;

@@ -12,7 +12,7 @@ import { createRule, deleteRule, listRules, updateRule } from '../api/endpoints/
 export function useRules(deviceId: string): UseQueryResult<Rule[]> {
   return useQuery({
     queryKey: getRulesKey(deviceId),
-    queryFn: () => listRules(deviceId),
+    queryFn: ({ signal }) => listRules(deviceId, signal),
     enabled: useIsFocused(),
     refetchInterval: POLL_INTERVAL_MS,
   });

@@ -14,7 +14,7 @@ import { createZone, deleteZone, listZones, updateZone } from '../api/endpoints/
 export function useZones(deviceId: string): UseQueryResult<Zone[]> {
   return useQuery({
     queryKey: getZonesKey(deviceId),
-    queryFn: () => listZones(deviceId),
+    queryFn: ({ signal }) => listZones(deviceId, signal),
     enabled: useIsFocused(),
     refetchInterval: MINUTE_MS,
   });

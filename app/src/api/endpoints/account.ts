@@ -3,8 +3,8 @@ import type { Account, AccountDeletionRequest, AccountUpdate } from '@nearwell/s
 
 import { requestJson, sendRequest } from '../httpClient';
 
-export function getAccount(): Promise<Account> {
-  return requestJson(accountSchema, { url: '/account' });
+export function getAccount(signal: AbortSignal): Promise<Account> {
+  return requestJson(accountSchema, { url: '/account', signal });
 }
 
 export function updateAccount(data: AccountUpdate): Promise<Account> {

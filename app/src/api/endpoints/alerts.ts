@@ -10,13 +10,16 @@ export interface AlertQuery {
   cursor?: string | null;
 }
 
-export function listAlerts({ deviceId, states, types, cursor }: AlertQuery): Promise<AlertPage> {
+export function listAlerts(
+  { deviceId, states, types, cursor }: AlertQuery,
+  signal: AbortSignal,
+): Promise<AlertPage> {
   const params = { deviceId, state: states?.join(','), type: types?.join(','), cursor };
-  return requestJson(alertPageSchema, { url: '/alerts', params });
+  return requestJson(alertPageSchema, { url: '/alerts', params, signal });
 }
 
-export function getAlert(alertId: string): Promise<Alert> {
-  return requestJson(alertSchema, { url: `/alerts/${alertId}` });
+export function getAlert(alertId: string, signal: AbortSignal): Promise<Alert> {
+  return requestJson(alertSchema, { url: `/alerts/${alertId}`, signal });
 }
 
 export function acknowledgeAlert(alertId: string): Promise<Alert> {

@@ -9,14 +9,15 @@ import type {
 
 import { requestJson, sendRequest } from '../httpClient';
 
-export async function listDevices(): Promise<Device[]> {
-  const { items } = await requestJson(createListSchema(deviceSchema), { url: '/devices' });
+export async function listDevices(signal: AbortSignal): Promise<Device[]> {
+  const { items } = await requestJson(createListSchema(deviceSchema), { url: '/devices', signal });
   return items;
 }
 
-export async function getLatestDevice(deviceId: string): Promise<Device> {
+export async function getLatestDevice(deviceId: string, signal: AbortSignal): Promise<Device> {
   const { device } = await requestJson(latestResponseSchema, {
     url: `/devices/${deviceId}/latest`,
+    signal,
   });
   return device;
 }

@@ -3,9 +3,13 @@ import type { Device, InviteRequest, Membership, TransferRequest } from '@nearwe
 
 import { requestJson, sendRequest } from '../httpClient';
 
-export async function listMemberships(deviceId: string): Promise<Membership[]> {
+export async function listMemberships(
+  deviceId: string,
+  signal: AbortSignal,
+): Promise<Membership[]> {
   const { items } = await requestJson(createListSchema(membershipSchema), {
     url: `/devices/${deviceId}/members`,
+    signal,
   });
   return items;
 }

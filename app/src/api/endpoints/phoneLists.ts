@@ -29,9 +29,11 @@ export const AUTO_ANSWER_LIST: PhoneList<PhoneEntry> = {
 export async function getPhoneList<Entry extends PhoneEntry>(
   deviceId: string,
   { path, entrySchema }: PhoneList<Entry>,
+  signal?: AbortSignal,
 ): Promise<Entry[]> {
   const { items } = await requestJson(createListSchema(entrySchema), {
     url: `/devices/${deviceId}/${path}`,
+    signal,
   });
   return items;
 }

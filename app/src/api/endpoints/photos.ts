@@ -8,8 +8,12 @@ import { requestJson, sendRequest } from '../httpClient';
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Returns the photo as a data: URI. An image component would load `photoUrl` without key pinning. */
-export async function downloadPhoto(photoUrl: string): Promise<string> {
-  const jpeg = (await sendRequest({ url: photoUrl, responseType: 'arraybuffer' })) as ArrayBuffer;
+export async function downloadPhoto(photoUrl: string, signal: AbortSignal): Promise<string> {
+  const jpeg = (await sendRequest({
+    url: photoUrl,
+    responseType: 'arraybuffer',
+    signal,
+  })) as ArrayBuffer;
   return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(jpeg))}`;
 }
 

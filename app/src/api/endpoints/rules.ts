@@ -3,9 +3,10 @@ import type { Rule, RuleInput, RuleUpdate } from '@nearwell/shared';
 
 import { requestJson, sendRequest } from '../httpClient';
 
-export async function listRules(deviceId: string): Promise<Rule[]> {
+export async function listRules(deviceId: string, signal: AbortSignal): Promise<Rule[]> {
   const { items } = await requestJson(createListSchema(ruleSchema), {
     url: `/devices/${deviceId}/rules`,
+    signal,
   });
   return items;
 }

@@ -3,9 +3,10 @@ import type { Zone, ZoneInput, ZoneUpdate } from '@nearwell/shared';
 
 import { requestJson, sendRequest } from '../httpClient';
 
-export async function listZones(deviceId: string): Promise<Zone[]> {
+export async function listZones(deviceId: string, signal: AbortSignal): Promise<Zone[]> {
   const { items } = await requestJson(createListSchema(zoneSchema), {
     url: `/devices/${deviceId}/zones`,
+    signal,
   });
   return items;
 }
