@@ -9,6 +9,7 @@ import { ListRow } from './ListRow';
 import { getAlertPositionText, getAlertSummary } from '../localization/alertTexts';
 import { formatTime } from '../localization/formatTime';
 import { openAlert } from '../navigation/navigationRef';
+import { isUnresolved } from '../queries/alerts';
 
 interface AlertRowProps {
   alert: Alert;
@@ -21,14 +22,14 @@ export function AlertRow({ alert, accountId }: AlertRowProps): ReactElement {
   const title = getAlertSummary(alert);
   const timeAndPosition = `${formatTime(alert.occurredAt)} · ${getAlertPositionText(alert)}`;
   const stateText = getStateText(alert, accountId);
-  const isUnresolved = alert.state === 'pending' || alert.state === 'open';
+  const hasStateChip = isUnresolved(alert);
 
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
-      details={isUnresolved ? [timeAndPosition] : [timeAndPosition, stateText]}
-      trailing={isUnresolved ? <Chip tone={tone} text={stateText} /> : undefined}
+      details={hasStateChip ? [timeAndPosition] : [timeAndPosition, stateText]}
+      trailing={hasStateChip ? <Chip tone={tone} text={stateText} /> : undefined}
       label={[title, timeAndPosition, stateText].join(', ')}
       onPress={() => openAlert({ deviceId: alert.deviceId, alertId: alert.id })}
     />

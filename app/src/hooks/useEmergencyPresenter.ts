@@ -14,11 +14,18 @@ const ALARMING_EVENT_TYPES: AlertEvent['type'][] = ['opened', 'repeated', 'remin
 export function useEmergencyPresenter(): void {
   const { data, isSuccess, isFetching } = useEmergencyPoll();
   const presentedAlarmKeys = useRef(new Set<string>());
+  const announcedAlarmKeys = useRef(new Set<string>());
   // A list restored from the cache is being reloaded or has failed to, and may be long outdated.
   const emergencies = isSuccess && !isFetching ? data : undefined;
 
   useEffect(() => {
     if (!emergencies) return;
+    for (const emergency of listWaitingEmergencies(emergencies, presentedAlarmKeys.current)) {
+      const alarmKey = getAlarmKey(emergency);
+      if (!announcedAlarmKeys.current.has(alarmKey)) announceEmergency(emergency);
+      announcedAlarmKeys.current.add(alarmKey);
+    }
+
     const presentNext = (): void => presentNextEmergency(emergencies, presentedAlarmKeys.current);
     presentNext();
     // An emergency that waits behind another is presented when that one's screen closes.
@@ -26,15 +33,32 @@ export function useEmergencyPresenter(): void {
   }, [emergencies]);
 }
 
+/** Returns the emergencies that are due to open, but wait behind the one on screen. */
+function listWaitingEmergencies(emergencies: Alert[], presentedAlarmKeys: Set<string>): Alert[] {
+  const visibleEmergency = findVisibleEmergency(emergencies);
+  if (!visibleEmergency) return [];
+  return emergencies.filter(
+    (alert) => alert !== visibleEmergency && !presentedAlarmKeys.has(getAlarmKey(alert)),
+  );
+}
+
 function presentNextEmergency(emergencies: Alert[], presentedAlarmKeys: Set<string>): void {
   // A second emergency never covers the first, whose screen lists it instead.
-  const visibleEmergency = emergencies.find(({ id }) => id === getVisibleAlertId());
+  const visibleEmergency = findVisibleEmergency(emergencies);
   const candidates = visibleEmergency ? [visibleEmergency] : emergencies;
   const emergency = candidates.findLast((alert) => !presentedAlarmKeys.has(getAlarmKey(alert)));
   if (!emergency) return;
 
   presentedAlarmKeys.add(getAlarmKey(emergency));
   openAlert({ deviceId: emergency.deviceId, alertId: emergency.id });
+  announceEmergency(emergency);
+}
+
+function findVisibleEmergency(emergencies: Alert[]): Alert | undefined {
+  return emergencies.find(({ id }) => id === getVisibleAlertId());
+}
+
+function announceEmergency(emergency: Alert): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
   AccessibilityInfo.announceForAccessibility(getEmergencyHeadline(emergency));
 }

@@ -159,6 +159,20 @@ describe('a second emergency', () => {
     expect(screen.getByRole('heading', SOS_HEADLINE)).toBeOnTheScreen();
   });
 
+  it('is announced once by the poll when notifications are denied', async () => {
+    const { owner, pushGateway } = await launchOnEmergency('sos');
+    pushGateway.setPermission('denied');
+    const { device } = await pairDevice(backend, owner, { wearerName: 'Josep' });
+    await advancePolls(0);
+    const announce = jest.mocked(AccessibilityInfo).announceForAccessibility.mockClear();
+
+    await sendMessages(backend, device, { type: 'sos' });
+    await advancePolls(10 * SECOND_MS);
+    await advancePolls(10 * SECOND_MS);
+
+    expect(announce.mock.calls).toEqual([[expect.stringMatching(/^Josep pressed\sSOS$/)]]);
+  });
+
   it('opens when the first is closed', async () => {
     await launchOnTwoEmergencies();
 
@@ -188,6 +202,23 @@ describe('fall', () => {
 
     expect(await screen.findByText(/Nobody was alerted/)).toBeOnTheScreen();
     expect(await getPushes(backend, member)).toEqual([]);
+  });
+
+  it('reopens as open without a reload, if it opened while its screen was closed', async () => {
+    const { owner, device } = await createFamily(backend);
+    await sendMessages(backend, device, { type: 'fall' });
+    renderApp(owner, {
+      pushGateway: new RefusingPushGateway({ apiUrl: backend.url, token: 'none' }),
+    });
+    await pressButton('Close');
+    await advancePolls(0);
+    network.failure = 'stall';
+    network.failingPathPattern = /^\/alerts\/.+/;
+
+    await backend.advanceClock(10 * SECOND_MS);
+    await advancePolls(10 * SECOND_MS);
+
+    expect(await screen.findByText(UNACKNOWLEDGED)).toBeOnTheScreen();
   });
 
   it('acceptance check 5: turns open in place after 10 s', async () => {

@@ -3,15 +3,26 @@ import { JSDOM, VirtualConsole } from 'jsdom';
 const { window } = new JSDOM('', { url: 'http://localhost', virtualConsole: new VirtualConsole() });
 
 interface Network {
-  /** Fails every request with this XMLHttpRequest event. "stall" leaves it unanswered. */
+  /** Fails requests with this XMLHttpRequest event. "stall" leaves it unanswered. */
   failure: 'error' | 'timeout' | 'stall' | null;
+  /** The paths to which `failure` applies. */
+  failingPathPattern: RegExp;
+  stalledRequests: XMLHttpRequest[];
   requests: { method: string; path: string; timeoutMs: number }[];
   /** The number of requests that await their response. */
   pendingCount: number;
 }
 
+const ANY_PATH = /^\//;
+
 /** The phone's network. It is reset before each test. */
-export const network: Network = { failure: null, requests: [], pendingCount: 0 };
+export const network: Network = {
+  failure: null,
+  failingPathPattern: ANY_PATH,
+  stalledRequests: [],
+  requests: [],
+  pendingCount: 0,
+};
 
 /** Jest has no native networking module, so the app's requests go through jsdom's implementation. */
 class ControlledXMLHttpRequest extends window.XMLHttpRequest {
@@ -24,9 +35,13 @@ class ControlledXMLHttpRequest extends window.XMLHttpRequest {
 
   override send(body?: XMLHttpRequestBodyInit | null) {
     network.requests.push({ ...this.target, timeoutMs: this.timeout });
-    if (network.failure === 'stall') return;
-    if (network.failure) {
-      this.dispatchEvent(new window.ProgressEvent(network.failure));
+    const failure = network.failingPathPattern.test(this.target.path) ? network.failure : null;
+    if (failure === 'stall') {
+      network.stalledRequests.push(this);
+      return;
+    }
+    if (failure) {
+      this.dispatchEvent(new window.ProgressEvent(failure));
       return;
     }
     network.pendingCount += 1;
@@ -35,10 +50,18 @@ class ControlledXMLHttpRequest extends window.XMLHttpRequest {
   }
 }
 
+export function timeOutStalledRequests() {
+  for (const request of network.stalledRequests.splice(0)) {
+    request.dispatchEvent(new window.ProgressEvent('timeout'));
+  }
+}
+
 const { FormData, File } = window;
 Object.assign(globalThis, { XMLHttpRequest: ControlledXMLHttpRequest, FormData, File });
 
 beforeEach(() => {
   network.failure = null;
+  network.failingPathPattern = ANY_PATH;
+  network.stalledRequests = [];
   network.requests = [];
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { PASSWORD } from '../../support/factories';
+import { pairDevice, PASSWORD } from '../../support/factories';
 import { buildPosition, sendMessages } from '../../support/gateway';
 import { test } from '../support/fixtures';
 
@@ -42,4 +42,20 @@ test('a caregiver follows the wearer, gets an SOS, calls, and acknowledges it fo
     await expect(phone.getText('You acknowledged')).toBeVisible();
     await expect(secondPhone.getText('Laura acknowledged')).toBeVisible();
   });
+});
+
+test('a second emergency comes into view on a scrolled emergency screen', async ({
+  backend,
+  family,
+  phone,
+}) => {
+  const { device } = await pairDevice(backend, family.owner, { wearerName: 'Josep' });
+  await sendMessages(backend, family.device, { type: 'sos' });
+  await phone.launchApp(family.owner, { push: 'denied' });
+  await phone.getText(/^Sent to /).scrollIntoViewIfNeeded();
+
+  await sendMessages(backend, device, { type: 'sos' });
+  await phone.resumeApp();
+
+  await expect(phone.getButton(/^Josep pressed\sSOS/)).toBeInViewport({ ratio: 1 });
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { isActiveEmergency } from '../../queries/alerts';
+import { isActiveEmergency, isUnresolved } from '../../queries/alerts';
 
 /** An emergency appears by itself, so a tap this soon was aimed at the previous screen. */
 const ENABLE_DELAY_MS = 1000;
@@ -34,7 +34,7 @@ export function AcknowledgeButton({
     }, []),
   );
 
-  if (alert.state !== 'open' && alert.state !== 'pending') return null;
+  if (!isUnresolved(alert)) return null;
   const isDisabled = alert.state === 'pending' || (isActiveEmergency(alert) && !hasDelayElapsed);
   return (
     <Button

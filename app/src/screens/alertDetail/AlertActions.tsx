@@ -12,12 +12,12 @@ import { FormStatus } from '../../components/FormStatus';
 import { showSuccessToast } from '../../components/toast';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useDial } from '../../hooks/useDial';
-import { isActiveEmergency, useAcknowledgeAlert, useEmergencies } from '../../queries/alerts';
+import { isActiveEmergency, useAcknowledgeAlert, useOtherEmergencies } from '../../queries/alerts';
 
 export function AlertActions({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useAcknowledgeAlert(alert);
-  const hasOtherEmergency = useEmergencies().some(({ id }) => id !== alert.id);
+  const hasOtherEmergency = useOtherEmergencies(alert.id).length > 0;
 
   function confirmAcknowledgement(): void {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

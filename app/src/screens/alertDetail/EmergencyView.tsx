@@ -1,7 +1,7 @@
 import type { Alert } from '@nearwell/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ConnectionBanner } from '../../components/StatusBanners';
 import { useAppNavigation } from '../../navigation/routes';
+import { useOtherEmergencies } from '../../queries/alerts';
 import { spacing } from '../../styles/layout';
 import { useColors } from '../../styles/useColors';
 
@@ -37,6 +38,13 @@ export function EmergencyView({ alert, dataUpdatedAt }: EmergencyViewProps): Rea
   const pageFill = { backgroundColor: useColors().background };
   const [isNameHidden, setIsNameHidden] = useState(false);
   const isPending = alert.state === 'pending';
+  const scrollViewRef = useRef<ScrollView>(null);
+  const newestOtherAlertId = useOtherEmergencies(alert.id)[0]?.id;
+
+  useEffect(() => {
+    // Another emergency appears as a strip at the top, which may be scrolled out of view.
+    if (newestOtherAlertId) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [newestOtherAlertId]);
 
   return (
     <Screen background={isPending ? 'pendingFall' : 'emergency'}>
@@ -55,6 +63,7 @@ export function EmergencyView({ alert, dataUpdatedAt }: EmergencyViewProps): Rea
       </View>
 
       <ScrollView
+        ref={scrollViewRef}
         bounces={false}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
