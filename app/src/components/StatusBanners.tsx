@@ -7,6 +7,7 @@ import { Notice } from './Notice';
 import { usePhoneNow } from '../hooks/useNow';
 import { useEnablePush } from '../hooks/usePushRegistration';
 import { formatElapsed } from '../localization/formatTime';
+import { useHasEmergencyPollFailed } from '../queries/alerts';
 import { useConnectionStore } from '../stores/connectionStore';
 import { usePushStatusStore } from '../stores/pushStatusStore';
 import { spacing } from '../styles/layout';
@@ -16,14 +17,16 @@ interface StatusBannersProps {
   dataUpdatedAt: number;
 }
 
-/** "Offline", "Secure connection failed" and "Emergency alerts are off", inside the page margin. */
+/** The banners that warn of outdated data or missing alerts, inside the page margin. */
 export function StatusBanners({ dataUpdatedAt }: StatusBannersProps): ReactElement | null {
   const isOnline = useConnectionStore(({ status }) => status === 'online');
   const areAlertsOff = usePushStatusStore(({ status }) => status !== 'on' && status !== 'unknown');
-  if (isOnline && !areAlertsOff) return null;
+  const hasEmergencyPollFailed = useHasEmergencyPollFailed();
+  if (isOnline && !hasEmergencyPollFailed && !areAlertsOff) return null;
   return (
     <View aria-live="polite" style={styles.banners}>
       <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />
+      {isOnline && hasEmergencyPollFailed && <AlertsNotCheckedBanner />}
       {areAlertsOff && <AlertsOffBanner />}
     </View>
   );
@@ -55,6 +58,18 @@ export function ConnectionBanner({ dataUpdatedAt }: StatusBannersProps): ReactEl
       tone="offline"
       title={t('common.banners.offline')}
       message={dataUpdatedAt > 0 ? age : undefined}
+    />
+  );
+}
+
+function AlertsNotCheckedBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      icon="sync-problem"
+      tone="warning"
+      title={t('alerts.notChecked.title')}
+      message={t('common.banners.alertsNotCheckedHint')}
     />
   );
 }

@@ -4,12 +4,17 @@ import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
 
 import { getLocale } from './i18n';
+import { createTimeZoneFormatter } from '../domain/timeZones';
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
-/** Constructing an Intl.DateTimeFormat takes milliseconds on Hermes, so each is built once. */
-const clockFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+/** Returns "HH:mm". */
+const formatClockTime = createTimeZoneFormatter({
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 
 export function getPhoneTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
@@ -23,16 +28,7 @@ export function formatTimeOfDay(timeOfDay: string): string {
 
 /** Returns the clock time of `instant` in `timeZone`. dayjs's time zone plugin fails on Hermes. */
 export function formatTime(instant: Instant, timeZone = getPhoneTimeZone()): string {
-  const clockFormat =
-    clockFormatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-      timeZone,
-    });
-  clockFormatsByTimeZone.set(timeZone, clockFormat);
-  return formatTimeOfDay(clockFormat.format(new Date(instant)));
+  return formatTimeOfDay(formatClockTime(new Date(instant), timeZone));
 }
 
 /** Returns "Today", "Yesterday" or "Monday 4 January". Both parameters may be "YYYY-MM-DD". */
@@ -52,7 +48,7 @@ export function formatDayAndTime(instant: Instant, nowMs: number): string {
 }
 
 /** Returns "9:14" for today, and "4 Jan, 9:14" for any other day. */
-export function formatShortMoment(instant: Instant, nowMs: number): string {
+export function formatShortDateTime(instant: Instant, nowMs: number): string {
   const date = dayjs(instant).locale(getLocale());
   const time = formatTime(instant);
   return date.isSame(nowMs, 'day') ? time : `${date.format('D MMM')}, ${time}`;

@@ -32,6 +32,28 @@ describe('Alert detail', () => {
     expect(screen.getByText('450 m north of Home')).toBeOnTheScreen();
   });
 
+  it("keeps an SOS's exact position when a newer cell fix covers it", async () => {
+    const { owner, device } = await createFamily(backend);
+    await sendMessages(backend, device, buildPosition(450, { type: 'sos' }));
+    await sendMessages(backend, device, buildPosition(900, { src: 'cell', acc: 2000 }));
+
+    renderApp(owner);
+    await screen.findByRole('button', { name: 'Acknowledge' });
+
+    expect(screen.getByText('450 m north of Home')).toBeOnTheScreen();
+  });
+
+  it("follows a newer cell fix that excludes an SOS's position", async () => {
+    const { owner, device } = await createFamily(backend);
+    await sendMessages(backend, device, buildPosition(450, { type: 'sos' }));
+    await sendMessages(backend, device, buildPosition(4000, { src: 'cell', acc: 2000 }));
+
+    renderApp(owner);
+    await screen.findByRole('button', { name: 'Acknowledge' });
+
+    expect(screen.getByText('About 4 km north of Home')).toBeOnTheScreen();
+  });
+
   it('says so when the device has never had a position', async () => {
     const { owner, device } = await createPairedDevice(backend);
     await sendMessages(backend, device, { type: 'sos' });

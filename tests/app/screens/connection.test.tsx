@@ -1,6 +1,10 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { Sheet } from '@nearwell/app/src/components/Sheet';
 import { failingKeyPinning } from '@nearwell/dev/services/fakeKeyPinning';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pairDevice } from '../../support/factories';
 import { createFamily } from '../../support/family';
 import { sendMessages } from '../../support/gateway';
 import {
@@ -13,8 +17,8 @@ import {
 } from '../support/actions';
 import { backend } from '../support/backend';
 import { readStorage, waitForPersistedText } from '../support/cache';
-import { network } from '../support/network';
-import { killApp, renderApp } from '../support/renderApp';
+import { network, timeOutStalledRequests } from '../support/network';
+import { killApp, renderApp, waitForPushRegistration } from '../support/renderApp';
 
 /** Runs the app once, so that the phone's storage holds the family's data. */
 async function createCachedFamily() {
@@ -67,6 +71,24 @@ describe('offline', () => {
     expect(network.requests[0]?.timeoutMs).toBe(10_000);
   });
 
+  it('ignores the timeout of a request that was sent before a suspension', async () => {
+    renderApp((await createFamily(backend)).owner);
+    await waitForPushRegistration();
+    network.failure = 'stall';
+    network.failingPathPattern = /^\/devices$/;
+    resumeApp();
+    await waitFor(() => expect(network.stalledRequests).toHaveLength(1));
+    network.failure = null;
+    resumeApp();
+    await act(() => flushPromises());
+    await waitFor(() => expect(network.pendingCount).toBe(0));
+
+    timeOutStalledRequests();
+    await act(() => flushPromises());
+
+    expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+  });
+
   it('answers "Acknowledge" with "Reconnect to save"', async () => {
     const { owner, device } = await createFamily(backend);
     await sendMessages(backend, device, { type: 'battery', bat: 19 });
@@ -91,6 +113,30 @@ describe('offline', () => {
 
     expect(await screen.findByText('Carmen')).toBeOnTheScreen();
     expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a failure of the emergency poll alone', () => {
+  async function openLiveMapWithFailingPoll() {
+    const { owner } = await createFamily(backend);
+    network.failure = 'error';
+    network.failingPathPattern = /^\/alerts$/;
+    renderApp(owner);
+    await openDevice();
+    await waitFor(() => expect(network.pendingCount).toBe(0));
+    await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+  }
+
+  it('shows a banner', async () => {
+    await openLiveMapWithFailingPoll();
+
+    expect(screen.getByText('A new SOS or fall may not show here.')).toBeOnTheScreen();
+  });
+
+  it('withdraws "No open alerts"', async () => {
+    await openLiveMapWithFailingPoll();
+
+    expect(screen.queryByText('No open alerts')).not.toBeOnTheScreen();
   });
 });
 
@@ -165,18 +211,48 @@ describe('an unreadable keystore', () => {
 });
 
 describe('a render error', () => {
+  function ThrowingView(): never {
+    throw new Error('Render failed');
+  }
+
+  function ThrowingSheet() {
+    return (
+      <Sheet title="Sheet" onClose={jest.fn()}>
+        <ThrowingView />
+      </Sheet>
+    );
+  }
+
+  let logError: jest.SpyInstance;
+  beforeEach(() => {
+    logError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => logError.mockRestore());
+
+  it.each([
+    ['screen', ThrowingView],
+    ['sheet', ThrowingSheet],
+  ])('in a %s does not keep an SOS from opening', async (_location, MapView) => {
+    const { owner } = await createFamily(backend);
+    // This device has no position, so its SOS screen renders no MapView.
+    const { device } = await pairDevice(backend, owner, { wearerName: 'Josep' });
+    renderApp(owner, { MapView });
+    await pressButton(/^Carmen,/);
+    await screen.findByText('Something went wrong');
+
+    await sendMessages(backend, device, { type: 'sos' });
+    resumeApp();
+
+    expect(await screen.findByRole('heading', { name: 'Josep pressed SOS' })).toBeOnTheScreen();
+  });
+
   it('is recoverable with "Try again"', async () => {
-    const logError = jest.spyOn(console, 'error').mockImplementation();
-    function MapView(): never {
-      throw new Error('Render failed');
-    }
-    renderApp((await createFamily(backend)).owner, { MapView });
+    renderApp((await createFamily(backend)).owner, { MapView: ThrowingView });
     await pressButton(/^Carmen,/);
 
     await pressButton('Try again');
 
     expect(await screen.findByText('Hello, Laura')).toBeOnTheScreen();
-    logError.mockRestore();
   });
 });
 

@@ -7,7 +7,7 @@ import { Marker } from 'react-native-maps';
 
 import { createPairedDevice } from '../../support/factories';
 import type { PairedDevice } from '../../support/factories';
-import { createFamily } from '../../support/family';
+import { createFamily, createZoneWithoutAlerts } from '../../support/family';
 import { buildPosition, getPointNorthOfHome, HOME, sendMessages } from '../../support/gateway';
 import { fireMapEvent } from '../native/mapSupport';
 import { openDevice, openTab, pressButton, pressControl, resumeApp } from '../support/actions';
@@ -162,6 +162,16 @@ describe('other days', () => {
     await openHistory(paired);
 
     expect(await screen.findByText('Approximate, within 2 km')).toBeOnTheScreen();
+  });
+
+  it('marks a stay of 100 m accuracy in a 50 m zone as approximate', async () => {
+    const paired = await createPairedDevice(backend);
+    await createZoneWithoutAlerts(paired, { radiusM: 50 });
+    await sendMessages(backend, paired.device, buildPosition(0, { acc: 100 }));
+
+    await openHistory(paired);
+
+    expect(await screen.findByText('Approximate, within 100 m')).toBeOnTheScreen();
   });
 
   it('opens a day from the calendar', async () => {

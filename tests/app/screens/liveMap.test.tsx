@@ -1,14 +1,16 @@
 import { MINUTE_MS, SECOND_MS } from '@nearwell/shared';
 import { screen } from '@testing-library/react-native';
-import { Circle } from 'react-native-maps';
+import { Platform } from 'react-native';
+import MapView, { Circle } from 'react-native-maps';
 
 import { createPairedDevice } from '../../support/factories';
 import type { PairedDevice } from '../../support/factories';
-import { createFamily } from '../../support/family';
+import { createFamily, createZoneWithoutAlerts } from '../../support/family';
 import { buildPosition, getPointNorthOfHome, sendMessages } from '../../support/gateway';
-import { openDevice, pressButton, setAppState } from '../support/actions';
+import { goOffline, openDevice, openTab, pressButton, setAppState } from '../support/actions';
 import { backend } from '../support/backend';
 import { loadMap } from '../support/map';
+import { network } from '../support/network';
 import { advancePolls } from '../support/polling';
 import { renderApp } from '../support/renderApp';
 
@@ -65,6 +67,26 @@ describe('Live map overlays', () => {
     await loadMap(MAP_LABEL);
 
     expect(await findPin('emergency')).toBeOnTheScreen();
+  });
+});
+
+describe('Live map in an unfocused tab', () => {
+  it('keeps its native map mounted on iOS only', async () => {
+    await openLiveMap(await createFamily(backend));
+
+    await openTab('Alerts');
+
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  it('shows the pin again on return', async () => {
+    await openLiveMap(await createFamily(backend));
+    await openTab('Alerts');
+
+    await openTab('Map');
+    await loadMap(MAP_LABEL);
+
+    expect(await findPin('live')).toBeOnTheScreen();
   });
 });
 
@@ -134,6 +156,16 @@ describe('Live map status', () => {
     expect(screen.getByText('Approximate, within 2 km')).toBeOnTheScreen();
   });
 
+  it('marks a 100 m fix in a 50 m zone as approximate', async () => {
+    const paired = await createPairedDevice(backend);
+    await createZoneWithoutAlerts(paired, { radiusM: 50 });
+    await sendMessages(backend, paired.device, buildPosition(0, { acc: 100 }));
+
+    await openLiveMap(paired);
+
+    expect(await screen.findByText('Approximate, within 100 m')).toBeOnTheScreen();
+  });
+
   it('offers "Add Home" when the device has no zone', async () => {
     const paired = await createPairedDevice(backend);
     await sendMessages(backend, paired.device, buildPosition(0));
@@ -141,5 +173,26 @@ describe('Live map status', () => {
     await openLiveMap(paired);
 
     expect(await screen.findByRole('button', { name: 'Add Home' })).toBeOnTheScreen();
+  });
+});
+
+describe("Today's alerts", () => {
+  it('says that they are being checked while they load', async () => {
+    renderApp((await createFamily(backend)).owner);
+    await screen.findByText('Carmen');
+    network.failure = 'stall';
+
+    await openDevice();
+
+    expect(screen.getByText('Checking for alerts…')).toBeOnTheScreen();
+  });
+
+  it('says that they could not be checked after a failed reload', async () => {
+    await openLiveMap(await createFamily(backend));
+    await screen.findByText('No alerts today.');
+
+    await goOffline();
+
+    expect(await screen.findByText('Alerts could not be checked')).toBeOnTheScreen();
   });
 });

@@ -81,6 +81,15 @@ testState('live-map/app-offline', async ({ family, names, phone, t }) => {
   await phone.getText(t('common.banners.offline')).waitFor();
 });
 
+testState('live-map/unparseable-alerts', async ({ backend, family, names, phone, t }) => {
+  await phone.page.route(`${backend.url}/alerts?*`, async (route) => {
+    await route.fulfill({ response: await route.fetch(), json: { items: [{}] } });
+  });
+  await phone.launchApp(family.owner);
+  await phone.openDevice(names.wearer);
+  await phone.getText(t('common.banners.alertsNotCheckedHint')).waitFor();
+});
+
 testState('live-map/access-lost', async ({ family, names, phone, t }) => {
   await phone.launchApp(family.member);
   await phone.openDevice(names.wearer);

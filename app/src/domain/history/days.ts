@@ -1,6 +1,8 @@
 import { HISTORY_RETENTION_DAYS } from '@nearwell/shared';
 import dayjs from 'dayjs';
 
+import { createTimeZoneFormatter } from '../timeZones';
+
 export const DAYS_PER_WEEK = 7;
 
 const DAY_PATTERN = 'YYYY-MM-DD';
@@ -10,20 +12,11 @@ const WEEKS_PER_MONTH = 6;
 /** A calendar day as "YYYY-MM-DD", so that days compare as strings. */
 export type Day = string;
 
-/** Constructing an Intl.DateTimeFormat takes milliseconds on Hermes, so each is built once. */
-const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+/** Returns "DD/MM/YYYY". */
+const formatDate = createTimeZoneFormatter({ day: '2-digit', month: '2-digit', year: 'numeric' });
 
 export function getDayInTimeZone(instantMs: number, timeZone: string): Day {
-  const dateFormat =
-    dateFormatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      day: '2-digit',
-      month: '2-digit',
-      year: 'numeric',
-      timeZone,
-    });
-  dateFormatsByTimeZone.set(timeZone, dateFormat);
-  return dateFormat.format(instantMs).split('/').reverse().join('-');
+  return formatDate(new Date(instantMs), timeZone).split('/').reverse().join('-');
 }
 
 /** Returns the oldest day of which the server still has every fix. */

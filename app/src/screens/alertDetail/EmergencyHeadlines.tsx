@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useServerNow } from '../../hooks/useNow';
 import { getEmergencyHeadline } from '../../localization/alertTexts';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 import { spacing } from '../../styles/layout';
 
 /** A fall that is still pending this long after its deadline could not be reloaded. */
@@ -18,7 +18,7 @@ const FALL_OUTCOME_TIMEOUT_MS = 4 * SECOND_MS;
 export function OpenEmergencyHeadline({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const time = formatShortMoment(alert.occurredAt, useServerNow());
+  const time = formatShortDateTime(alert.occurredAt, useServerNow());
   const pressCount = 1 + alert.events.filter((event) => event.type === 'repeated').length;
 
   return (

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { getAlertSentence } from '../../localization/alertTexts';
 import { formatList } from '../../localization/formatList';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 import { tones } from '../../styles/colors';
 import type { ColorName } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
@@ -37,7 +37,7 @@ export function Timeline({ alert }: { alert: Alert }): ReactElement {
             </View>
             <AppText style={styles.text}>{getEntryText(alert, entry)}</AppText>
             <AppText variant="secondary" color="textSecondary" style={styles.time}>
-              {formatShortMoment(entry.at, Date.parse(alert.occurredAt))}
+              {formatShortDateTime(entry.at, Date.parse(alert.occurredAt))}
             </AppText>
           </View>
         ))}

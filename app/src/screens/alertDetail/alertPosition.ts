@@ -1,10 +1,16 @@
-import { capitalizeFirstLetter, formatDistance, formatPosition } from '@nearwell/shared';
+import {
+  capitalizeFirstLetter,
+  formatDistance,
+  formatPosition,
+  getDistanceM,
+  isApproximatePosition,
+} from '@nearwell/shared';
 import type { Alert, Device, Fix } from '@nearwell/shared';
 import { t } from 'i18next';
 
 import { hasLivePosition, isFixStale } from '../../domain/deviceStatus';
 import { getAlertPositionText } from '../../localization/alertTexts';
-import { formatAge, formatDayAndTime, formatShortMoment } from '../../localization/formatTime';
+import { formatAge, formatDayAndTime, formatShortDateTime } from '../../localization/formatTime';
 import { getLocale } from '../../localization/i18n';
 import { isActiveEmergency } from '../../queries/alerts';
 
@@ -22,7 +28,7 @@ export function getAlertPosition(
   nowMs: number,
 ): AlertPosition | null {
   return isActiveEmergency(alert)
-    ? getNewestPosition(alert, device, nowMs)
+    ? getCurrentPosition(alert, device, nowMs)
     : getRecordedPosition(alert, device, nowMs);
 }
 
@@ -35,11 +41,14 @@ export function getShareMessage(name: string, { fix }: AlertPosition, nowMs: num
   });
 }
 
-function getNewestPosition(alert: Alert, device: Device, nowMs: number): AlertPosition | null {
+function getCurrentPosition(alert: Alert, device: Device, nowMs: number): AlertPosition | null {
   // The device and the alert are polled separately, so either can be the newer one.
   const isDeviceNewer = (device.lastFixAt ?? '') > (alert.fixAt ?? '');
-  const fix = isDeviceNewer ? device.lastFix : getRecordedFix(alert);
-  const { positionDescription, batteryPct } = isDeviceNewer ? device : alert;
+  const { batteryPct } = isDeviceNewer ? device : alert;
+  const recordedFix = getRecordedFix(alert);
+  const usesDeviceFix = isDeviceNewer && !hasCoarserFixAround(device, recordedFix);
+  const fix = usesDeviceFix ? device.lastFix : recordedFix;
+  const { positionDescription } = usesDeviceFix ? device : alert;
   if (!fix || !positionDescription) return null;
 
   const position = formatPosition(positionDescription, getLocale());
@@ -54,13 +63,26 @@ function getNewestPosition(alert: Alert, device: Device, nowMs: number): AlertPo
   };
 }
 
+/** An approximate fix whose accuracy circle contains `recordedFix` is no evidence of a move. */
+function hasCoarserFixAround(
+  { lastFix, positionDescription }: Device,
+  recordedFix: AlertPosition['fix'] | null,
+): boolean {
+  if (!lastFix || !recordedFix) return false;
+  return (
+    isApproximatePosition(positionDescription, lastFix.accuracyM) &&
+    lastFix.accuracyM > recordedFix.accuracyM &&
+    getDistanceM(lastFix, recordedFix) <= lastFix.accuracyM
+  );
+}
+
 function getRecordedPosition(alert: Alert, device: Device, nowMs: number): AlertPosition | null {
   const fix = getRecordedFix(alert);
   if (!fix) return null;
 
   const occurredAtMs = Date.parse(alert.occurredAt);
   const fixTime = t('alertDetail.position.fixTime', {
-    time: formatShortMoment(fix.at, occurredAtMs),
+    time: formatShortDateTime(fix.at, occurredAtMs),
   });
   const details = [`${fixTime} · ${getAccuracyText(fix.accuracyM)}`];
   if (device.positionDescription && device.lastFixAt !== fix.at && hasLivePosition(device, nowMs)) {

@@ -14,7 +14,7 @@ import { showSuccessToast } from '../../components/toast';
 import { useAfterSuccess } from '../../hooks/useAfterSuccess';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useServerNow } from '../../hooks/useNow';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 import { useInviteCaregiver, useRemoveMembership } from '../../queries/members';
 import type { Invite } from '../../queries/members';
 
@@ -47,7 +47,7 @@ export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
 
 function InviteRow({ invite, onPress }: { invite: Invite; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const time = formatShortMoment(invite.inviteExpiresAt, useServerNow());
+  const time = formatShortDateTime(invite.inviteExpiresAt, useServerNow());
   const expiry = t('caregivers.pending.expiry', { time });
   return (
     <ListRow

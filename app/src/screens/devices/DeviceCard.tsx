@@ -16,17 +16,17 @@ import { WearerAvatar } from '../../components/WearerAvatar';
 import { hasLivePosition } from '../../domain/deviceStatus';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useServerNow } from '../../hooks/useNow';
-import { formatAge, formatElapsed, formatShortMoment } from '../../localization/formatTime';
+import { formatAge, formatElapsed, formatShortDateTime } from '../../localization/formatTime';
 import { getLocale } from '../../localization/i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEmergencies } from '../../queries/alerts';
+import { useDeviceEmergencies } from '../../queries/alerts';
 import { radii, spacing } from '../../styles/layout';
 
 export function DeviceCard({ device }: { device: Device }): ReactElement {
   const navigation = useAppNavigation();
   const nowMs = useServerNow();
   const isSmallScreen = useIsSmallScreen();
-  const emergencies = useEmergencies().filter((alert) => alert.deviceId === device.id);
+  const emergencies = useDeviceEmergencies(device.id);
 
   const { wearerName, batteryPct, openAlertCount } = device;
   const positionText = getPositionText(device, nowMs);
@@ -78,7 +78,7 @@ function getPositionText(device: Device, nowMs: number): string {
   const position = formatPosition(device.positionDescription, getLocale());
   if (!hasLivePosition(device, nowMs)) return t('devices.lastKnownPosition', { position });
   if (!device.inZoneSince) return capitalizeFirstLetter(position);
-  const time = formatShortMoment(device.inZoneSince, nowMs);
+  const time = formatShortDateTime(device.inZoneSince, nowMs);
   return capitalizeFirstLetter(t('devices.inZoneSince', { position, time }));
 }
 

@@ -37,7 +37,7 @@ export const PeriodRow = memo(function PeriodRow({
 }: PeriodRowProps) {
   const colors = useColors();
   const times = formatPeriodTimes(period, timeZone, openEnd);
-  const accuracyNote = getAccuracyNote(period);
+  const accuracyNote = getAccuracyNote(period, zones);
   return (
     <View
       style={[

@@ -4,8 +4,9 @@ import {
   formatDistance,
   formatDuration,
   formatPosition,
+  isApproximatePosition,
 } from '@nearwell/shared';
-import type { Zone } from '@nearwell/shared';
+import type { PositionDescription, Zone } from '@nearwell/shared';
 import { t } from 'i18next';
 
 import type { Moment } from '../../domain/history/moments';
@@ -54,11 +55,12 @@ export function formatPeriodTimes(period: Period, timeZone: string, openEnd?: Op
   return `${formatRange(period, timeZone)} · ${formatDuration(durationMin)}`;
 }
 
-export function getAccuracyNote(period: Period): string | undefined {
+export function getAccuracyNote(period: Period, zones: readonly Zone[]): string | undefined {
   if (period.kind !== 'stay') return undefined;
   if (period.isPartlyApproximate) return t('history.periods.partlyApproximate');
-  if (!isApproximate(period.position)) return undefined;
-  const distance = formatDistance(period.position.accuracyM, getLocale());
+  const { accuracyM } = period.position;
+  if (!isApproximatePosition(describeStay(period, zones), accuracyM)) return undefined;
+  const distance = formatDistance(accuracyM, getLocale());
   return t('history.periods.approximate', { distance });
 }
 
@@ -69,11 +71,15 @@ export function formatMoment({ period, atMs }: Moment, timeZone: string): string
 }
 
 function getStayTitle(stay: Stay, zones: readonly Zone[]): string {
-  const description = describePosition({ ...stay.position, moving: false }, zones);
+  const description = describeStay(stay, zones);
   if (description.kind !== 'no_zone')
     return capitalizeFirstLetter(formatPosition(description, getLocale()));
   if (isApproximate(stay.position)) return t('history.periods.approximateStay');
   return stay.startMs === stay.endMs ? t('history.periods.singleFix') : t('history.periods.stay');
+}
+
+function describeStay({ position }: Stay, zones: readonly Zone[]): PositionDescription {
+  return describePosition({ ...position, moving: false }, zones);
 }
 
 function formatRange({ startMs, endMs }: Period, timeZone: string): string {

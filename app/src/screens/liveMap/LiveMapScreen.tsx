@@ -16,7 +16,7 @@ import { StatusBanners } from '../../components/StatusBanners';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEmergencies } from '../../queries/alerts';
+import { useDeviceEmergencies } from '../../queries/alerts';
 import { useDeviceUpdatedAt } from '../../queries/devices';
 import { shadows, spacing } from '../../styles/layout';
 
@@ -26,7 +26,7 @@ export function LiveMapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const device = useCurrentDevice();
   const dataUpdatedAt = useDeviceUpdatedAt(device.id);
-  const emergencies = useEmergencies().filter((alert) => alert.deviceId === device.id);
+  const emergencies = useDeviceEmergencies(device.id);
   const emergency = emergencies.find((alert) => alert.state === 'open') ?? emergencies[0];
 
   const [isSatellite, setIsSatellite] = useState(false);

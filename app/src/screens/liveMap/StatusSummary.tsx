@@ -1,5 +1,5 @@
-import { APPROXIMATE_ACCURACY_M, formatDistance } from '@nearwell/shared';
-import type { Device } from '@nearwell/shared';
+import { formatDistance, isApproximatePosition } from '@nearwell/shared';
+import type { Device, PositionDescription } from '@nearwell/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import { useIsUpToDate } from '../../hooks/useIsUpToDate';
 import { useServerNow } from '../../hooks/useNow';
 import { formatAge } from '../../localization/formatTime';
 import { getLocale } from '../../localization/i18n';
-import { useEmergencies } from '../../queries/alerts';
+import { useDeviceEmergencies, useHasEmergencyPollFailed } from '../../queries/alerts';
 import { useDeviceUpdatedAt } from '../../queries/devices';
 import { spacing } from '../../styles/layout';
 import type { TextVariant } from '../../styles/typography';
@@ -28,8 +28,9 @@ export function StatusSummary(): ReactElement {
   const device = useCurrentDevice();
   const nowMs = useServerNow();
   const isSmallScreen = useIsSmallScreen();
-  const isUpToDate = useIsUpToDate(useDeviceUpdatedAt(device.id));
-  const hasEmergency = useEmergencies().some((alert) => alert.deviceId === device.id);
+  const hasEmergencyPollFailed = useHasEmergencyPollFailed();
+  const isUpToDate = useIsUpToDate(useDeviceUpdatedAt(device.id)) && !hasEmergencyPollFailed;
+  const hasEmergency = useDeviceEmergencies(device.id).length > 0;
 
   const status = { device, nowMs, isUpToDate, hasEmergency };
   const { title, subtitle } = getHeadline(status);
@@ -87,15 +88,22 @@ function StatusChips({ device, nowMs }: { device: Device; nowMs: number }): Reac
         />
       )}
       <BatteryChip batteryPct={device.batteryPct} />
-      {online && lastFix && <AccuracyChip accuracyM={lastFix.accuracyM} />}
+      {online && lastFix && (
+        <AccuracyChip accuracyM={lastFix.accuracyM} description={device.positionDescription} />
+      )}
     </ChipRow>
   );
 }
 
-function AccuracyChip({ accuracyM }: { accuracyM: number }): ReactElement {
+interface AccuracyChipProps {
+  accuracyM: number;
+  description: PositionDescription | null;
+}
+
+function AccuracyChip({ accuracyM, description }: AccuracyChipProps): ReactElement {
   const { t } = useTranslation();
   const distance = formatDistance(accuracyM, getLocale());
-  return accuracyM > APPROXIMATE_ACCURACY_M ? (
+  return isApproximatePosition(description, accuracyM) ? (
     <Chip icon="gps-not-fixed" tone="warning" text={t('liveMap.approximate', { distance })} />
   ) : (
     <Chip icon="gps-fixed" text={t('common.status.accuracy', { distance })} />

@@ -22,11 +22,12 @@ export function TodaysAlerts(): ReactElement {
   const navigation = useAppNavigation();
   const nowMs = useServerNow();
   const accountId = useAccount().data?.id;
-  const { data = [], dataUpdatedAt } = useLatestAlerts(useCurrentDevice().id);
+  const { data = [], dataUpdatedAt, isError } = useLatestAlerts(useCurrentDevice().id);
   const isUpToDate = useIsUpToDate(dataUpdatedAt);
   const alerts = data
     .slice(0, MAX_ROW_COUNT)
     .filter((alert) => dayjs(alert.occurredAt).isSame(nowMs, 'day'));
+  const uncheckedText = isError ? t('alerts.notChecked.title') : t('liveMap.checkingAlerts');
 
   return (
     <View>
@@ -35,7 +36,7 @@ export function TodaysAlerts(): ReactElement {
       </AppText>
       {alerts.length === 0 && (
         <AppText style={styles.text}>
-          {isUpToDate ? t('liveMap.noAlertsToday') : t('alerts.notChecked.title')}
+          {isUpToDate ? t('liveMap.noAlertsToday') : uncheckedText}
         </AppText>
       )}
       {alerts.map((alert) => (

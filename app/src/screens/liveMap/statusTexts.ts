@@ -3,7 +3,7 @@ import type { Device } from '@nearwell/shared';
 import { t } from 'i18next';
 
 import { hasLivePosition, isBatteryLow } from '../../domain/deviceStatus';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 import { getLocale } from '../../localization/i18n';
 
 export interface StatusInput {
@@ -35,7 +35,7 @@ export function getHeadline(input: StatusInput): Headline {
 
   const sinceText =
     device.inZoneSince &&
-    t('liveMap.since', { time: formatShortMoment(device.inZoneSince, nowMs) });
+    t('liveMap.since', { time: formatShortDateTime(device.inZoneSince, nowMs) });
   return {
     title: t('liveMap.is', { name, position }),
     subtitle: [sinceText, getAlertCountText(input)].filter(Boolean).join(' · '),

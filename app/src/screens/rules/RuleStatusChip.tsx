@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { RuleStatus } from './ruleStatus';
 import { Chip, ChipRow } from '../../components/Chip';
 import type { ChipProps } from '../../components/Chip';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 
 const APPEARANCES: Record<RuleStatus['kind'], Pick<ChipProps, 'icon' | 'tone'>> = {
   noZones: { icon: 'wrong-location', tone: 'warning' },
@@ -33,7 +33,7 @@ export function formatRuleStatus(status: RuleStatus, nowMs: number): string {
   switch (status.kind) {
     case 'alerted':
     case 'away':
-      return t(`rules.statuses.${status.kind}`, { time: formatShortMoment(status.at, nowMs) });
+      return t(`rules.statuses.${status.kind}`, { time: formatShortDateTime(status.at, nowMs) });
     case 'atZone':
       return t('rules.statuses.atZone', { zoneName: status.zoneName });
     default:

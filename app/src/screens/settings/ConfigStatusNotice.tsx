@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useServerNow } from '../../hooks/useNow';
-import { formatShortMoment } from '../../localization/formatTime';
+import { formatShortDateTime } from '../../localization/formatTime';
 
 /** Says whether the pendant has applied its current numbers and position interval. */
 export function ConfigStatusNotice(): ReactElement {
@@ -23,7 +23,7 @@ export function ConfigStatusNotice(): ReactElement {
       />
     );
   }
-  const time = formatShortMoment(firmwareAckAt, nowMs);
+  const time = formatShortDateTime(firmwareAckAt, nowMs);
   const title = dayjs(firmwareAckAt).isSame(nowMs, 'day')
     ? t('settings.confirmedToday', { time })
     : t('settings.confirmedEarlier', { time });

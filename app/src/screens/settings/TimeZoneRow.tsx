@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findSupportedName } from './timeZoneOptions';
 import type { TimeZoneOption } from './timeZoneOptions';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
+import { findSupportedTimeZone } from '../../domain/timeZones';
 import { formatTime, getPhoneTimeZone } from '../../localization/formatTime';
 
 const MAX_CITY_COUNT = 2;
@@ -27,7 +27,7 @@ export function TimeZoneRow({
 }: TimeZoneRowProps): ReactElement | null {
   const { t } = useTranslation();
   // Checking a name takes milliseconds on Hermes, so only the rendered rows are checked.
-  const ianaName = useMemo(() => findSupportedName(option), [option]);
+  const ianaName = useMemo(() => findSupportedTimeZone(option.ianaNames), [option]);
   if (!ianaName) return null;
 
   const localTime = formatTime(nowMs, ianaName);

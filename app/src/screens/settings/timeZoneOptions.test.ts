@@ -1,10 +1,13 @@
 import { deviceUpdateSchema } from '@nearwell/shared';
 import { describe, expect, it } from 'vitest';
 
-import { findSupportedName, listTimeZoneOptions, searchTimeZoneOptions } from './timeZoneOptions';
+import { listTimeZoneOptions, searchTimeZoneOptions } from './timeZoneOptions';
+import { findSupportedTimeZone } from '../../domain/timeZones';
 
 function searchNames(query: string, locale: 'en' | 'es' = 'en') {
-  return searchTimeZoneOptions(listTimeZoneOptions([], locale), query).map(findSupportedName);
+  return searchTimeZoneOptions(listTimeZoneOptions([], locale), query).map(({ ianaNames }) =>
+    findSupportedTimeZone(ianaNames),
+  );
 }
 
 describe('listTimeZoneOptions', () => {

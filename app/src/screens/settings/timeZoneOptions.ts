@@ -1,4 +1,3 @@
-import { timeZoneSchema } from '@nearwell/shared';
 import type { Locale } from '@nearwell/shared';
 import { rawTimeZones } from '@vvo/tzdb';
 import { getName as getCountryName, registerLocale } from 'i18n-iso-countries';
@@ -41,11 +40,6 @@ export function listTimeZoneOptions(pinnedIanaNames: string[], locale: Locale): 
 export function searchTimeZoneOptions(options: TimeZoneOption[], query: string): TimeZoneOption[] {
   const words = normalizeForSearch(query).split(' ');
   return options.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
-}
-
-/** Returns the first name that this phone's time zone data has: an old one lacks "Europe/Kyiv". */
-export function findSupportedName({ ianaNames }: TimeZoneOption): string | undefined {
-  return ianaNames.find((name) => timeZoneSchema.safeParse(name).success);
 }
 
 function createOption(ianaNames: string[], title: string, cities: string[]): TimeZoneOption {
