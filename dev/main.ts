@@ -6,8 +6,7 @@ import { DEV_PORTS } from './ports';
 import { seedDatabase } from './seed/seedDatabase';
 import { createDatabaseIfMissing, getDatabaseUrl } from './server/databases';
 import { getGatewayToken } from './server/gatewayToken';
-import { getLatestStoredTime } from './server/queries';
-import { startDevServer } from './server/startDevServer';
+import { restoreClock, startDevServer } from './server/startDevServer';
 import { createControlApp } from './simulator/control/createControlApp';
 import { renderThemeCss } from './simulator/control/renderThemeCss';
 import { startSimulator } from './simulator/startSimulator';
@@ -36,8 +35,7 @@ async function startBackend(databaseUrl: string, gatewayToken: string): Promise<
     host: '0.0.0.0',
     port: DEV_PORTS.api,
   });
-  // An earlier run may have advanced the clock. Before its time, every new fix would count as late.
-  server.clock.advanceTo(await getLatestStoredTime(server.context.database));
+  await restoreClock(server);
 
   const simulator = await startSimulator(server);
   const controlApp = createControlApp(server, simulator, { themeCss: renderThemeCss() });

@@ -1,6 +1,6 @@
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { getGatewayToken } from './gatewayToken';
-import { startDevServer } from './startDevServer';
+import { restoreClock, startDevServer } from './startDevServer';
 import { exitOnSetupError } from '../exitOnSetupError';
 import { DEV_PORTS } from '../ports';
 
@@ -13,6 +13,7 @@ async function runDevServer(): Promise<void> {
     port: Number(process.env.PORT ?? DEV_PORTS.api),
     gatewayToken: getGatewayToken(),
   });
+  await restoreClock(server);
   console.log(`The dev API is listening at ${server.url}`);
 }
 

@@ -8,6 +8,7 @@ import { createDevRouter } from './createDevRouter';
 import type { DevServices } from './createDevRouter';
 import { FakePushSender } from './FakePushSender';
 import { InMemoryMailer } from './InMemoryMailer';
+import { getLatestStoredTime } from './queries';
 
 const METRICS_TOKEN = 'dev-metrics-token';
 
@@ -50,4 +51,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     createExtraRouter: (_context, workers) => createDevRouter(devServices, workers),
   });
   return { ...server, ...devServices, url: `http://127.0.0.1:${server.port}` };
+}
+
+/** An earlier run may have advanced the clock. Before its time, every new fix would count as late. */
+export async function restoreClock({ clock, context }: DevServer): Promise<void> {
+  clock.advanceTo(await getLatestStoredTime(context.database));
 }

@@ -62,6 +62,7 @@ CREATE TABLE "alerts" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"occurred_at" timestamp (3) with time zone NOT NULL,
 	"fall_deadline_at" timestamp (3) with time zone,
+	"implausible_at_ms" bigint,
 	"opened_at" timestamp (3) with time zone,
 	"last_press_at" timestamp (3) with time zone,
 	"last_press_received_at" timestamp (3) with time zone,
@@ -191,6 +192,7 @@ CREATE TABLE "push_tokens" (
 	"platform" "push_platform" NOT NULL,
 	"locale" text NOT NULL,
 	"allows_critical_alerts" boolean NOT NULL,
+	"is_permitted" boolean DEFAULT true NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -273,7 +275,7 @@ CREATE INDEX "device_states_offline_check_index" ON "device_states" USING btree 
 CREATE INDEX "device_states_offline_push_index" ON "device_states" USING btree ("offline_push_at") WHERE "device_states"."offline_push_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "pendants_unconfirmed_index" ON "pendants" USING btree ("imei") WHERE "pendants"."confirmed_config_version" < "pendants"."config_version";--> statement-breakpoint
 CREATE INDEX "push_deliveries_due_index" ON "push_deliveries" USING btree ("is_emergency","available_at","sequence_number");--> statement-breakpoint
-CREATE INDEX "push_deliveries_token_index" ON "push_deliveries" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "push_deliveries_token_index" ON "push_deliveries" USING btree ("token","is_emergency","sequence_number");--> statement-breakpoint
 CREATE INDEX "push_deliveries_membership_id_index" ON "push_deliveries" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "push_deliveries_alert_id_index" ON "push_deliveries" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_account_id_index" ON "push_tokens" USING btree ("account_id");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { getBearingDeg, getDistanceM, getZoneCenter } from './geometry';
+import { doCirclesOverlap, getBearingDeg, getDistanceM, getZoneCenter } from './geometry';
 import type { Coordinates, ZoneCircle } from './geometry';
 import { APPROXIMATE_ACCURACY_M } from './limits';
 import { COMPASS_DIRECTIONS } from './schemas/position';
@@ -41,8 +41,9 @@ export function describePosition(
 
   const { zone, distanceM } = nearest;
   const isApproximate = fix.accuracyM > Math.min(zone.radiusM, APPROXIMATE_ACCURACY_M);
-  const overlapsZone = distanceM - fix.accuracyM <= zone.radiusM;
-  if (isApproximate && overlapsZone) return { kind: 'near_zone', zoneName: zone.name };
+  if (isApproximate && doCirclesOverlap(distanceM, fix.accuracyM, zone.radiusM)) {
+    return { kind: 'near_zone', zoneName: zone.name };
+  }
 
   return {
     kind: 'outside_zone',
@@ -51,6 +52,18 @@ export function describePosition(
     direction: getCompassDirection(getBearingDeg(getZoneCenter(zone), fix)),
     isApproximate,
   };
+}
+
+/** Returns true for a fix that is coarse in itself, or too coarse for the zone that describes it. */
+export function isApproximatePosition(
+  description: PositionDescription | null,
+  accuracyM: number,
+): boolean {
+  return (
+    accuracyM > APPROXIMATE_ACCURACY_M ||
+    description?.kind === 'near_zone' ||
+    (description?.kind === 'outside_zone' && description.isApproximate)
+  );
 }
 
 function getCompassDirection(bearingDeg: number): CompassDirection {

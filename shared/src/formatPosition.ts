@@ -3,10 +3,10 @@ import type { Locale } from './locale';
 import type { CompassDirection, PositionDescription } from './schemas/position';
 
 interface PositionPhrases {
-  inZone: (zoneName: string) => string;
-  nearZone: (zoneName: string) => string;
-  outsideZone: (distance: string, direction: string, zoneName: string) => string;
-  approximateDistance: (distance: string) => string;
+  formatInZone: (zoneName: string) => string;
+  formatNearZone: (zoneName: string) => string;
+  formatOutsideZone: (distance: string, direction: string, zoneName: string) => string;
+  formatApproximateDistance: (distance: string) => string;
   moving: string;
   still: string;
   unknownMovement: string;
@@ -15,10 +15,10 @@ interface PositionPhrases {
 
 const PHRASES: Record<Locale, PositionPhrases> = {
   en: {
-    inZone: (zoneName) => `at ${zoneName}`,
-    nearZone: (zoneName) => `near ${zoneName}`,
-    outsideZone: (distance, direction, zoneName) => `${distance} ${direction} of ${zoneName}`,
-    approximateDistance: (distance) => `about ${distance}`,
+    formatInZone: (zoneName) => `at ${zoneName}`,
+    formatNearZone: (zoneName) => `near ${zoneName}`,
+    formatOutsideZone: (distance, direction, zoneName) => `${distance} ${direction} of ${zoneName}`,
+    formatApproximateDistance: (distance) => `about ${distance}`,
     moving: 'on the move',
     still: 'staying in one place',
     unknownMovement: 'at the point on the map',
@@ -34,10 +34,11 @@ const PHRASES: Record<Locale, PositionPhrases> = {
     },
   },
   es: {
-    inZone: (zoneName) => `en ${zoneName}`,
-    nearZone: (zoneName) => `cerca de ${zoneName}`,
-    outsideZone: (distance, direction, zoneName) => `a ${distance} al ${direction} de ${zoneName}`,
-    approximateDistance: (distance) => `aprox. ${distance}`,
+    formatInZone: (zoneName) => `en ${zoneName}`,
+    formatNearZone: (zoneName) => `cerca de ${zoneName}`,
+    formatOutsideZone: (distance, direction, zoneName) =>
+      `a ${distance} al ${direction} de ${zoneName}`,
+    formatApproximateDistance: (distance) => `aprox. ${distance}`,
     moving: 'en movimiento',
     still: 'en un mismo lugar',
     unknownMovement: 'en el punto del mapa',
@@ -62,15 +63,17 @@ export function formatPosition(description: PositionDescription, locale: Locale)
   const phrases = PHRASES[locale];
   switch (description.kind) {
     case 'in_zone':
-      return phrases.inZone(description.zoneName);
+      return phrases.formatInZone(description.zoneName);
     case 'near_zone':
-      return phrases.nearZone(description.zoneName);
+      return phrases.formatNearZone(description.zoneName);
     case 'outside_zone': {
       const distance = description.isApproximate
-        ? phrases.approximateDistance(formatDistance(roundCoarsely(description.distanceM), locale))
+        ? phrases.formatApproximateDistance(
+            formatDistance(roundCoarsely(description.distanceM), locale),
+          )
         : formatDistance(description.distanceM, locale);
       const direction = phrases.directions[description.direction];
-      return phrases.outsideZone(distance, direction, description.zoneName);
+      return phrases.formatOutsideZone(distance, direction, description.zoneName);
     }
     case 'no_zone':
       if (description.moving === null) return phrases.unknownMovement;

@@ -29,6 +29,14 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+export function doCirclesOverlap(
+  centerDistanceM: number,
+  firstRadiusM: number,
+  secondRadiusM: number,
+): boolean {
+  return centerDistanceM <= firstRadiusM + secondRadiusM;
+}
+
 /** Returns the initial bearing, clockwise from north, in [0, 360). */
 export function getBearingDeg(from: Coordinates, to: Coordinates): number {
   const fromLat = from.lat * RADIANS_PER_DEGREE;

@@ -8,17 +8,17 @@ interface HeadlineValues {
 
 interface PushTexts {
   headlines: Record<AlertType, (values: HeadlineValues) => string>;
-  zoneCount: (count: number) => string;
-  repeatedSos: (wearerName: string) => string;
-  acknowledged: (caregiverName: string) => string;
+  formatZoneCount: (count: number) => string;
+  formatRepeatedSos: (wearerName: string) => string;
+  formatAcknowledgement: (caregiverName: string) => string;
   unnamedCaregiver: string;
   unacknowledged: string;
-  eventAge: (age: string) => string;
+  formatEventAge: (age: string) => string;
   noPosition: string;
-  approximatePosition: (position: string, accuracy: string) => string;
-  earlierPosition: (position: string, age: string) => string;
-  offlineTitle: (wearerName: string) => string;
-  offlineBody: (age: string) => string;
+  formatApproximatePosition: (position: string, accuracy: string) => string;
+  formatEarlierPosition: (position: string, age: string) => string;
+  formatOfflineTitle: (wearerName: string) => string;
+  formatOfflineBody: (age: string) => string;
   test: { title: string; body: string };
 }
 
@@ -35,17 +35,18 @@ export const PUSH_TEXTS: Record<Locale, PushTexts> = {
       inactivity: ({ wearerName, ruleDuration }) =>
         `${wearerName} has not moved for ${ruleDuration}`,
     },
-    zoneCount: (count) => `all ${count} zones`,
-    repeatedSos: (wearerName) => `${wearerName} pressed SOS again`,
-    acknowledged: (caregiverName) => `${caregiverName} acknowledged the alert`,
+    formatZoneCount: (count) => `all ${count} zones`,
+    formatRepeatedSos: (wearerName) => `${wearerName} pressed SOS again`,
+    formatAcknowledgement: (caregiverName) => `${caregiverName} acknowledged the alert`,
     unnamedCaregiver: 'A caregiver',
     unacknowledged: 'No one has acknowledged yet',
-    eventAge: (age) => `This happened ${age} ago`,
+    formatEventAge: (age) => `This happened ${age} ago`,
     noPosition: 'Position not known',
-    approximatePosition: (position, accuracy) => `${position} (accurate to about ${accuracy})`,
-    earlierPosition: (position, age) => `Position ${age} ago: ${position}`,
-    offlineTitle: (wearerName) => `${wearerName}’s device is offline`,
-    offlineBody: (age) => `No signal for ${age}. It cannot send alerts until it reconnects.`,
+    formatApproximatePosition: (position, accuracy) =>
+      `${position} (accurate to about ${accuracy})`,
+    formatEarlierPosition: (position, age) => `Position ${age} ago: ${position}`,
+    formatOfflineTitle: (wearerName) => `${wearerName}’s device is offline`,
+    formatOfflineBody: (age) => `No signal for ${age}. It cannot send alerts until it reconnects.`,
     test: { title: 'Test notification', body: 'This is how an emergency alert sounds.' },
   },
   es: {
@@ -60,17 +61,18 @@ export const PUSH_TEXTS: Record<Locale, PushTexts> = {
       inactivity: ({ wearerName, ruleDuration }) =>
         `${wearerName} lleva ${ruleDuration} sin moverse`,
     },
-    zoneCount: (count) => `las ${count} zonas`,
-    repeatedSos: (wearerName) => `${wearerName} ha vuelto a pulsar SOS`,
-    acknowledged: (caregiverName) => `${caregiverName} ha confirmado la alerta`,
+    formatZoneCount: (count) => `las ${count} zonas`,
+    formatRepeatedSos: (wearerName) => `${wearerName} ha vuelto a pulsar SOS`,
+    formatAcknowledgement: (caregiverName) => `${caregiverName} ha confirmado la alerta`,
     unnamedCaregiver: 'Alguien',
     unacknowledged: 'Nadie ha confirmado la alerta todavía',
-    eventAge: (age) => `Ocurrió hace ${age}`,
+    formatEventAge: (age) => `Ocurrió hace ${age}`,
     noPosition: 'Posición desconocida',
-    approximatePosition: (position, accuracy) => `${position} (precisión aprox. de ${accuracy})`,
-    earlierPosition: (position, age) => `Posición de hace ${age}: ${position}`,
-    offlineTitle: (wearerName) => `El dispositivo de ${wearerName} está sin conexión`,
-    offlineBody: (age) =>
+    formatApproximatePosition: (position, accuracy) =>
+      `${position} (precisión aprox. de ${accuracy})`,
+    formatEarlierPosition: (position, age) => `Posición de hace ${age}: ${position}`,
+    formatOfflineTitle: (wearerName) => `El dispositivo de ${wearerName} está sin conexión`,
+    formatOfflineBody: (age) =>
       `Sin señal desde hace ${age}. No puede enviar alertas hasta que vuelva a conectarse.`,
     test: { title: 'Notificación de prueba', body: 'Así suena una alerta de emergencia.' },
   },

@@ -5,6 +5,8 @@ import type { EmergencyState } from './types';
 /** A cancel received longer than this after a fall is not attributed to that fall. */
 export const LATE_CANCEL_WINDOW_MS = HOUR_MS;
 
+export type EventTime = Pick<EmergencyState, 'occurredAt' | 'implausibleAtMs'>;
+
 interface FallCancelEvaluation<Alert> {
   cancelledFalls: Alert[];
   /** The fall that stays in force, and whose timeline notes the cancel. */
@@ -15,17 +17,17 @@ export function getFallDeadline(receivedAt: Date): Date {
   return addMs(receivedAt, FALL_CANCEL_WINDOW_MS);
 }
 
-/** Selects the falls that a `fall_cancel` dated `cancelledAt` affects. `alerts` is oldest first. */
+/** Selects the falls that a `fall_cancel` affects. `alerts` is oldest first. */
 export function evaluateFallCancel<Alert extends EmergencyState>(
   alerts: readonly Alert[],
-  cancelledAt: Date,
+  cancel: EventTime,
   receivedAt: Date,
 ): FallCancelEvaluation<Alert> {
   const falls = alerts.filter(
-    ({ type, occurredAt, createdAt }) =>
-      type === 'fall' &&
-      occurredAt <= cancelledAt &&
-      getElapsedMs(createdAt, receivedAt) <= LATE_CANCEL_WINDOW_MS,
+    (alert) =>
+      alert.type === 'fall' &&
+      getDeviceElapsedMs(alert, cancel) >= 0 &&
+      getElapsedMs(alert.createdAt, receivedAt) <= LATE_CANCEL_WINDOW_MS,
   );
 
   // A fall past its deadline is still "pending" until the deadline worker opens it.
@@ -34,12 +36,19 @@ export function evaluateFallCancel<Alert extends EmergencyState>(
       state === 'pending' && fallDeadlineAt !== null && receivedAt < fallDeadlineAt,
   );
   // A backlog can make an earlier, uncancelled fall pending together with the cancelled one.
-  const latestFallMs = Math.max(...falls.map(({ occurredAt }) => occurredAt.getTime()));
+  const sinceLatestFallMs = Math.min(...falls.map((fall) => getDeviceElapsedMs(fall, cancel)));
   const cancelledFalls = pendingFalls.filter(
-    ({ occurredAt }) => latestFallMs - occurredAt.getTime() <= FALL_CANCEL_WINDOW_MS,
+    (fall) => getDeviceElapsedMs(fall, cancel) <= sinceLatestFallMs + FALL_CANCEL_WINDOW_MS,
   );
   if (cancelledFalls.length > 0) return { cancelledFalls, lateFall: null };
 
   const latestFall = falls.at(-1) ?? null;
   return { cancelledFalls, lateFall: latestFall?.state === 'cancelled' ? null : latestFall };
+}
+
+/** A wrong clock still measures the time between two of its own events. */
+function getDeviceElapsedMs(from: EventTime, to: EventTime): number {
+  return from.implausibleAtMs !== null && to.implausibleAtMs !== null
+    ? to.implausibleAtMs - from.implausibleAtMs
+    : getElapsedMs(from.occurredAt, to.occurredAt);
 }

@@ -73,6 +73,21 @@ describe('recomputeExcursion', () => {
     );
   });
 
+  it('keeps an excursion when only the tracked state of a zone says inside', () => {
+    const zones = [buildZone({ lastInside: true })];
+    const inconclusiveFix = buildFix(1000, { accuracyM: 2000 });
+
+    expect(recomputeExcursion(countingRule, zones, inconclusiveFix, START_TIME)).toBe(countingRule);
+  });
+
+  it('ends an excursion when a stale fix agrees with the tracked state of a zone', () => {
+    const zones = [buildZone({ lastInside: true })];
+
+    const rule = recomputeExcursion(countingRule, zones, buildFix(50), getTimeAtMinute(20));
+
+    expect(rule.outsideSince).toBeNull();
+  });
+
   it('does not start from a stale fix', () => {
     const now = getTimeAtMinute(15);
 

@@ -36,9 +36,8 @@ export function recomputeExcursion(
   lastFix: PositionFix | null,
   now: Date,
 ): TrackedRule {
-  const freshFix = lastFix && getElapsedMs(lastFix.at, now) < FIX_STALE_AFTER_MS ? lastFix : null;
   const presenceByZoneId = new Map(
-    zones.map((zone) => [zone.id, getKnownPresence(zone, freshFix)]),
+    zones.map((zone) => [zone.id, getKnownPresence(zone, lastFix, now)]),
   );
   return trackExcursion(rule, presenceByZoneId, now);
 }
@@ -50,8 +49,11 @@ export function scheduleDeadline(rule: TrackedRule, notBefore: Date | null = nul
   return { ...rule, deadlineAt };
 }
 
-function getKnownPresence(zone: TrackedZone, fix: PositionFix | null): Presence {
-  const presence = fix ? getPresence(zone, fix) : 'unknown';
-  if (presence !== 'unknown' || zone.lastInside === null) return presence;
-  return zone.lastInside ? 'inside' : 'outside';
+function getKnownPresence(zone: TrackedZone, lastFix: PositionFix | null, now: Date): Presence {
+  const presence = lastFix ? getPresence(zone, lastFix) : 'unknown';
+  const isFresh = lastFix !== null && getElapsedMs(lastFix.at, now) < FIX_STALE_AFTER_MS;
+  if (isFresh && presence !== 'unknown') return presence;
+  if (zone.lastInside === false) return 'outside';
+  // A coarse fix can start an excursion and leave `lastInside` true, so that alone cannot end one.
+  return zone.lastInside && presence === 'inside' ? 'inside' : 'unknown';
 }

@@ -92,6 +92,7 @@ export function buildEmergency(overrides: Partial<EmergencyState>): EmergencySta
     createdAt: START_TIME,
     occurredAt: START_TIME,
     fallDeadlineAt: null,
+    implausibleAtMs: null,
     openedAt: null,
     lastPressAt: null,
     lastPressReceivedAt: null,

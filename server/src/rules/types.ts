@@ -62,6 +62,7 @@ export interface EmergencyState {
   createdAt: Date;
   occurredAt: Date;
   fallDeadlineAt: Date | null;
+  implausibleAtMs: number | null;
   openedAt: Date | null;
   lastPressAt: Date | null;
   lastPressReceivedAt: Date | null;

@@ -1,4 +1,4 @@
-import { getDistanceM, getZoneCenter } from '@nearwell/shared';
+import { doCirclesOverlap, getDistanceM, getZoneCenter } from '@nearwell/shared';
 
 import type { PositionFix, TrackedZone } from './types';
 
@@ -15,7 +15,7 @@ interface ZoneEvaluation {
 /** Returns where `fix` puts the wearer. A coarse fix can prove "outside", but never "inside". */
 export function getPresence(zone: TrackedZone, fix: PositionFix): Presence {
   const distanceM = getDistanceM(getZoneCenter(zone), fix);
-  const overlapsZone = distanceM - fix.accuracyM <= zone.radiusM;
+  const overlapsZone = doCirclesOverlap(distanceM, fix.accuracyM, zone.radiusM);
   if (isTooCoarse(zone, fix)) return overlapsZone ? 'unknown' : 'outside';
 
   // GPS drifts across the boundary while the wearer sits near it.

@@ -19,7 +19,7 @@ export async function createOneTimeCode(
 }
 
 /** Matches the rows of `table` whose code has neither expired nor run out of attempts. */
-export function isCodeUsable(
+export function buildUsableCodeCondition(
   table: typeof invites | typeof passwordResets,
   now: Date,
 ): SQL | undefined {

@@ -18,6 +18,7 @@ const RATE_LIMITS = {
   failedDeletionsPerAccount: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   invitesPerAccount: { maxCount: 20, windowMs: HOUR_MS },
   failedClaimsPerAccount: { maxCount: 10, windowMs: HOUR_MS },
+  testPushesPerAccount: { maxCount: 20, windowMs: HOUR_MS },
 };
 
 export interface RateLimitKey {

@@ -7,12 +7,12 @@ import { startOutboxListener } from '../modules/push/outboxListener';
 /** Each priority has its own dispatcher, so that routine pushes cannot delay an emergency. */
 export function startPushWorker(context: ServerContext): Worker {
   const emergencyDispatcher = startDispatcher(context, {
-    name: 'emergency_push',
+    name: 'emergencyPushes',
     isEmergency: true,
     maxConcurrentSendCount: 400,
   });
   const routineDispatcher = startDispatcher(context, {
-    name: 'routine_push',
+    name: 'routinePushes',
     isEmergency: false,
     maxConcurrentSendCount: 50,
     higherPriorityDispatcher: emergencyDispatcher,

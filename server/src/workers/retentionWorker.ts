@@ -22,7 +22,7 @@ export function startRetentionWorker(context: ServerContext): Worker {
       name: 'retention',
       runBatch: () => deleteExpiredRows(context),
     }),
-    startPollingWorker({ ...options, name: 'fix retention', runBatch: createFixSweep(context) }),
+    startPollingWorker({ ...options, name: 'fixRetention', runBatch: createFixSweep(context) }),
   ]);
   // A failure is only logged. It would recur on every instance, and /health would then take them all
   // out of service.

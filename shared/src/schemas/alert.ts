@@ -21,7 +21,7 @@ export const ALERT_STATES = ['pending', 'open', 'cancelled', 'acknowledged'] as 
 export type AlertState = (typeof ALERT_STATES)[number];
 
 export function isEmergencyType(type: string): type is EmergencyType {
-  return type === 'sos' || type === 'fall';
+  return EMERGENCY_TYPES.some((emergencyType) => emergencyType === type);
 }
 
 const alertEventSchema = z.object({
@@ -76,9 +76,12 @@ export const alertSchema = z.object({
   /** The `ackBy` fields are null again once that account is deleted. */
   ackBy: idSchema.nullable(),
   ackByName: z.string().nullable(),
+  /** Also null once the account is no longer a caregiver of the device. */
   ackByPhone: z.string().nullable(),
-  /** Oldest first. */
-  events: z.array(alertEventSchema),
+  /** Oldest first. An event type from a later server is dropped, so that the alert still shows. */
+  events: z
+    .array(alertEventSchema.nullable().catch(null))
+    .transform((events) => events.filter((event) => event !== null)),
 });
 export type Alert = z.infer<typeof alertSchema>;
 

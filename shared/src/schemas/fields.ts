@@ -15,7 +15,8 @@ import type { ValidationCode } from './validation';
 
 const EMAIL_MAX_LENGTH = 254;
 
-export const idSchema = z.uuid();
+/** Lower case, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -17,6 +17,8 @@ export const pushTokenRequestSchema = z.object({
   /** A language tag such as "es-ES". */
   locale: z.string().max(35).optional(),
   allowsCriticalAlerts: z.boolean().optional(),
+  /** False while the phone's settings block emergency notifications. The default is true. */
+  isPermitted: z.boolean().optional(),
 });
 export type PushTokenRequest = z.infer<typeof pushTokenRequestSchema>;
 

@@ -126,7 +126,6 @@ export const ROUTE_TABLE = [
     locale: 'es-ES',
     allowsCriticalAlerts: true,
   })),
-  defineRoute('DELETE /push-tokens', allowAccounts(204)),
 
   defineRoute('GET /alerts', allowCaregivers(200), ({ device }) => ({
     deviceId: device.id,

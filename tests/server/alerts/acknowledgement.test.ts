@@ -1,10 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@nearwell/shared';
 import { describe, expect, it } from 'vitest';
 
-import { acknowledgeAlert, LOW_BATTERY, raiseAlert, SOS } from './support';
+import { acknowledgeAlert, getAlert, LOW_BATTERY, raiseAlert, SOS } from './support';
 import { addMember, createCaregiver, createPairedDevice } from '../../support/factories';
 import type { Caregiver } from '../../support/factories';
 import { getPushes } from '../../support/queries';
+import { getMembershipPath } from '../members/support';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -107,5 +108,16 @@ describe('POST /alerts/:id/ack', () => {
     const response = await client.post(`/alerts/${alert.id}/ack`);
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('an acknowledged alert', () => {
+  it('keeps the name of a removed caregiver, but not their phone', async () => {
+    const { owner, device, member, alert } = await createSharedAlert(SOS);
+    await acknowledgeAlert(member, alert);
+
+    await owner.client.delete(await getMembershipPath({ owner, device }, member)).expect(204);
+
+    expect(await getAlert(owner, alert)).toMatchObject({ ackByName: 'Marc', ackByPhone: null });
   });
 });

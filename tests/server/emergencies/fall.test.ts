@@ -113,6 +113,16 @@ describe('a fall_cancel', () => {
     expect(await getAlerts(paired)).toMatchObject([{ state: 'open' }]);
   });
 
+  it('does not cancel an earlier fall in the backlog of a device with a wrong clock', async () => {
+    const paired = await createPairedDevice(server);
+    await sendMessages(server, paired.device, { ...FALL, at: '2001-01-01T10:00:00Z' });
+    await sendMessages(server, paired.device, { ...FALL, at: '2001-01-01T10:30:00Z' });
+
+    await sendMessages(server, paired.device, { ...FALL_CANCEL, at: '2001-01-01T10:30:05Z' });
+
+    expect(await getAlerts(paired)).toMatchObject([{ state: 'cancelled' }, { state: 'pending' }]);
+  });
+
   it('does not cancel the fall of another device in the batch', async () => {
     const paired = await createPairedDevice(server);
     const other = await createPairedDevice(server);

@@ -30,7 +30,13 @@ describe('a fix that follows an emergency', () => {
     },
   );
 
-  it('does not replace the coordinates that came with the emergency', async () => {
+  it('replaces a cell position that came with the emergency', async () => {
+    const family = await sendFixAfter(buildPosition(300, { ...SOS, src: 'cell', acc: 2000 }));
+
+    expect(await getAlerts(family)).toMatchObject([getPointNorthOfHome(1200)]);
+  });
+
+  it('does not replace a GPS position that came with the emergency', async () => {
     const family = await sendFixAfter(buildPosition(300, SOS));
 
     expect(await getAlerts(family)).toMatchObject([getPointNorthOfHome(300)]);

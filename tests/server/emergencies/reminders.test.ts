@@ -41,6 +41,17 @@ describe('reminders', () => {
     expect(await getPushes(server, paired.owner)).toMatchObject([expectedPush, expectedPush]);
   });
 
+  it('give the age of the latest press, not of the first', async () => {
+    const { owner, device } = await createPairedDevice(server);
+    await sendMessages(server, device, SOS);
+    await server.advanceClock(4 * MINUTE_MS);
+    await sendMessages(server, device, SOS);
+
+    await server.advanceClock(3 * MINUTE_MS);
+
+    expect((await getPushes(server, owner)).at(-1)?.body).toContain('This happened 3 min ago');
+  });
+
   it('stop once the alert is acknowledged', async () => {
     const paired = await createPairedDevice(server);
     await sendMessages(server, paired.device, SOS);

@@ -13,11 +13,12 @@ import { LOW_BATTERY, raiseAlert, SOS } from '../alerts/support';
 import { startTestServer } from '../support/testServer';
 
 const ROUTINE_SEND_LIMIT = 50;
+const EXTRA_TOKEN_COUNT = 19;
 
 const server = await startTestServer();
 
-async function registerTokens({ client, pushToken }: Caregiver, count: number) {
-  const recipients = Array.from({ length: count }, (_, index) => ({
+async function registerTokens({ client, pushToken }: Caregiver) {
+  const recipients = Array.from({ length: EXTRA_TOKEN_COUNT }, (_, index) => ({
     pushToken: `${pushToken}-${index}`,
   }));
   for (const { pushToken: token } of recipients) {
@@ -76,7 +77,11 @@ describe('a slow recipient', () => {
 
   it('does not delay an emergency when every routine send slot is occupied', async () => {
     const slowPaired = await createPairedDevice(server);
-    const recipients = await registerTokens(slowPaired.owner, ROUTINE_SEND_LIMIT + 10);
+    const recipients = [
+      ...(await registerTokens(slowPaired.owner)),
+      ...(await registerTokens(await addMember(server, slowPaired))),
+      ...(await registerTokens(await addMember(server, slowPaired))),
+    ];
     const { owner, device } = await createPairedDevice(server);
     const { blockedPushes } = blockSends(server, ...recipients);
     await sendMessages(server, slowPaired.device, LOW_BATTERY);
@@ -100,7 +105,7 @@ describe('a slow recipient', () => {
 describe('two instances', () => {
   it('send each push once', async () => {
     const { owner, device } = await createPairedDevice(server);
-    const recipients = await registerTokens(owner, 30);
+    const recipients = await registerTokens(owner);
     const secondWorker = startSecondWorker(server.pushSender);
 
     await sendMessages(server, device, SOS, LOW_BATTERY);
@@ -131,7 +136,7 @@ describe('two instances', () => {
       isEmergency: true,
       dueAt: addMs(server.clock.now(), SECOND_MS),
       leaseEndsAt: addMs(server.clock.now(), 3000),
-      excludedConcurrencyKeys: [],
+      excludedIds: [],
       maxCount: 100,
     });
 

@@ -3,8 +3,9 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { blockSends, countRows, getSentTitles, RETRY, startPushOutage } from './support';
 import { addMember, createPairedDevice } from '../../support/factories';
-import { sendMessages } from '../../support/gateway';
+import { buildPosition, sendMessages } from '../../support/gateway';
 import { getPushes } from '../../support/queries';
+import { createDeviceWithHome } from '../../support/zones';
 import { acknowledgeAlert, LOW_BATTERY, raiseAlert, SOS } from '../alerts/support';
 import { startTestServer } from '../support/testServer';
 
@@ -144,6 +145,40 @@ describe('after the push channel was down', () => {
 
     const pushTypes = (await getPushes(server, paired.owner)).map(({ data }) => data.type);
     expect([...new Set(pushTypes)]).toEqual(['sos', 'battery']);
+  });
+
+  it('sends a failed zone entry before the exit that followed it', async () => {
+    const paired = await createDeviceWithHome(server);
+    await sendMessages(server, paired.device, buildPosition(900));
+    await server.advanceClock(MINUTE_MS);
+    server.pushSender.queueResults(paired.owner.pushToken, RETRY);
+    await raiseAlert(server, paired, buildPosition(50));
+    await server.advanceClock(1);
+
+    await raiseAlert(server, paired, buildPosition(900));
+    await server.advanceClock(SECOND_MS);
+
+    expect(getSentTitles(server, paired.owner)).toEqual([
+      'Carmen arrived at Home',
+      'Carmen left Home',
+    ]);
+  });
+
+  it('sends no acknowledgement of an earlier SOS after a new one', async () => {
+    const paired = await createPairedDevice(server);
+    const member = await addMember(server, paired);
+    const firstSos = await raiseAlert(server, paired, SOS);
+    server.pushSender.queueResults(paired.owner.pushToken, RETRY);
+    await acknowledgeAlert(member, firstSos);
+    await server.advanceClock(1);
+
+    await raiseAlert(server, paired, SOS);
+    await server.advanceClock(SECOND_MS);
+
+    expect(getSentTitles(server, paired.owner)).toEqual([
+      'Carmen pressed SOS',
+      'Carmen pressed SOS',
+    ]);
   });
 
   it('sends no reminder for an alert that was acknowledged meanwhile', async () => {

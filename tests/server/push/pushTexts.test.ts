@@ -31,6 +31,7 @@ const SOS_DELIVERY: AlertDelivery = {
   isAcknowledged: false,
   ackByName: null,
   isOtherPushRetrying: false,
+  hasNewerEmergency: false,
 };
 
 function renderText(overrides: Partial<AlertDelivery>) {

@@ -6,6 +6,7 @@ import { createCaregiver, createPairedDevice, PASSWORD } from '../../support/fac
 import type { Caregiver } from '../../support/factories';
 import { getPushes } from '../../support/queries';
 import { raiseAlert, SOS } from '../alerts/support';
+import { listMemberships } from '../members/support';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -73,18 +74,39 @@ describe('POST /push-tokens', () => {
 
     expect(await getPushes(server, paired.owner)).toEqual([]);
   });
+
+  it("removes the oldest of an account's 21 tokens", async () => {
+    const caregiver = await createCaregiver(server);
+    await server.advanceClock(SECOND_MS);
+
+    for (let index = 0; index < 20; index++)
+      await registerToken(caregiver.client, `phone-${index}`);
+
+    expect(await countRows(server, 'push_tokens', caregiver)).toBe(0);
+    expect(await countRows(server, 'push_tokens', { pushToken: 'phone-0' })).toBe(1);
+  });
 });
 
-describe('DELETE /push-tokens', () => {
-  it('stops pushes to the session, and not to the other sessions of the account', async () => {
+describe('a token with isPermitted false', () => {
+  async function createBlockedOwner() {
     const paired = await createPairedDevice(server);
-    await registerToken(await createSecondSession(paired.owner), 'tablet-token');
+    const registration = { token: paired.owner.pushToken, platform: 'ios', isPermitted: false };
+    await paired.owner.client.post('/push-tokens').send(registration).expect(201);
+    return paired;
+  }
 
-    await paired.owner.client.delete('/push-tokens').expect(204);
+  it('is listed as not receiving pushes', async () => {
+    const paired = await createBlockedOwner();
+
+    expect(await listMemberships(paired)).toMatchObject([{ receivesPushes: false }]);
+  });
+
+  it('is still sent an SOS', async () => {
+    const paired = await createBlockedOwner();
+
     await raiseAlert(server, paired, SOS);
 
-    expect(await getPushes(server, paired.owner)).toEqual([]);
-    expect(await getPushes(server, { pushToken: 'tablet-token' })).toHaveLength(1);
+    expect(await getPushes(server, paired.owner)).toHaveLength(1);
   });
 });
 
@@ -110,9 +132,20 @@ describe('POST /account/test-notification', () => {
     expect(await getPushes(server, caregiver)).toEqual([]);
   });
 
-  it('answers 409 when the account has no token', async () => {
+  it('answers 429 to the 21st request in an hour', async () => {
     const { client } = await createCaregiver(server);
-    await client.delete('/push-tokens').expect(204);
+    for (let index = 0; index < 20; index++)
+      await client.post('/account/test-notification').expect(202);
+
+    const response = await client.post('/account/test-notification');
+
+    expect(response.status).toBe(429);
+  });
+
+  it('answers 409 when the account has no token', async () => {
+    const caregiver = await createCaregiver(server);
+    await caregiver.client.post('/auth/logout').expect(204);
+    const client = await createSecondSession(caregiver);
 
     const response = await client.post('/account/test-notification').expect(409);
 

@@ -38,6 +38,8 @@ export const alerts = pgTable(
     createdAt: timestamptz().notNull(),
     occurredAt: timestamptz().notNull(),
     fallDeadlineAt: timestamptz(),
+    /** The Unix time that a fall reported, when it was too implausible to be `occurredAt`. */
+    implausibleAtMs: bigint({ mode: 'number' }),
     /** When an SOS or fall opened, which starts its reminder schedule. */
     openedAt: timestamptz(),
     /** The latest press of an SOS, by the device's clock and by its receipt time. */

@@ -22,6 +22,11 @@ export const pushTokens = pgTable(
     platform: pushPlatform().notNull(),
     locale: text().$type<Locale>().notNull(),
     allowsCriticalAlerts: boolean().notNull(),
+    /**
+     * False when the phone last reported notifications as blocked. It still gets every push, because
+     * the app is not told when the user allows them again in system settings.
+     */
+    isPermitted: boolean().notNull().default(true),
     updatedAt: timestamptz().notNull(),
   },
   (table) => [index().on(table.accountId), index().on(table.sessionId)],
@@ -42,7 +47,7 @@ export const pushDeliveries = pgTable(
   'push_deliveries',
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Orders deliveries with equal `availableAt`. */
+    /** Orders a token's routine deliveries, and deliveries with equal `availableAt`. */
     sequenceNumber: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     token: text()
       .notNull()
@@ -63,7 +68,7 @@ export const pushDeliveries = pgTable(
       table.availableAt,
       table.sequenceNumber,
     ),
-    index().on(table.token),
+    index('push_deliveries_token_index').on(table.token, table.isEmergency, table.sequenceNumber),
     index().on(table.membershipId),
     index().on(table.alertId),
   ],

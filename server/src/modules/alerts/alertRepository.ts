@@ -19,6 +19,9 @@ interface AlertFilter extends Omit<AlertQuery, 'deviceId'> {
 }
 
 const NEWEST_FIRST = [desc(alerts.createdAt), desc(alerts.occurredAt), desc(alerts.sequenceNumber)];
+/** Null for a former caregiver, whose profile is no longer shared with the others. */
+const CAREGIVER_PHONE = sql<string | null>`
+  CASE WHEN ${memberships.id} IS NOT NULL THEN ${accounts.phone} END`;
 
 /** Returns undefined for an unknown alert, and for one of a device that is not the account's. */
 export async function findAlertRow(
@@ -86,11 +89,15 @@ function selectAlertRows(database: Queryable, condition: SQL | undefined): Promi
     .select({
       alert: alerts,
       device: { id: devices.id, wearerName: devices.wearerName },
-      acknowledger: { id: accounts.id, displayName: accounts.displayName, phone: accounts.phone },
+      acknowledger: { id: accounts.id, displayName: accounts.displayName, phone: CAREGIVER_PHONE },
     })
     .from(alerts)
     .innerJoin(devices, eq(devices.key, alerts.deviceKey))
     .leftJoin(accounts, and(eq(accounts.id, alerts.ackBy), isNull(accounts.deletionRequestedAt)))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.deviceKey, alerts.deviceKey), eq(memberships.accountId, alerts.ackBy)),
+    )
     .where(condition)
     .orderBy(...NEWEST_FIRST);
 }

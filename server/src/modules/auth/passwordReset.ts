@@ -13,7 +13,7 @@ import { deliverEmail } from '../../services/deliverEmail';
 import {
   createInvalidCodeError,
   createOneTimeCode,
-  isCodeUsable,
+  buildUsableCodeCondition,
 } from '../../services/oneTimeCodes';
 import { consumeRateLimits, resetRateLimit } from '../../services/rateLimits';
 import { findAccountByEmail, lockAccount } from '../account/repository';
@@ -97,7 +97,7 @@ async function verifyResetCode(
         eq(accounts.id, passwordResets.accountId),
         eq(accounts.email, email),
         isNull(accounts.deletionRequestedAt),
-        isCodeUsable(passwordResets, clock.now()),
+        buildUsableCodeCondition(passwordResets, clock.now()),
       ),
     )
     .returning({ accountId: passwordResets.accountId, codeHash: passwordResets.codeHash });

@@ -23,6 +23,7 @@ export function buildAlert(device: TrackedDevice, cause: AlertCause, now: Date):
     createdAt: now,
     occurredAt: cause.occurredAt,
     fallDeadlineAt: null,
+    implausibleAtMs: null,
     openedAt: null,
     lastPressAt: null,
     lastPressReceivedAt: null,

@@ -20,14 +20,15 @@ const upsertAlerts = prepareRecordStatement<AlertRecord>(
   'upsert_alerts',
   `INSERT INTO alerts (
      id, device_key, type, state, ref_id, created_at, occurred_at, fall_deadline_at,
-     opened_at, last_press_at, last_press_received_at, next_reminder_at,
+     implausible_at_ms, opened_at, last_press_at, last_press_received_at, next_reminder_at,
      lat, lng, accuracy_m, fix_at, position_description, battery_pct, zone_names, rule_minutes
    )
    SELECT * FROM json_to_recordset($1) AS input (
      id uuid, "deviceKey" integer, type alert_type, state alert_state, "refId" uuid,
      "createdAt" timestamptz, "occurredAt" timestamptz, "fallDeadlineAt" timestamptz,
-     "openedAt" timestamptz, "lastPressAt" timestamptz, "lastPressReceivedAt" timestamptz,
-     "nextReminderAt" timestamptz, lat float8, lng float8, "accuracyM" real, "fixAt" timestamptz,
+     "implausibleAtMs" bigint, "openedAt" timestamptz, "lastPressAt" timestamptz,
+     "lastPressReceivedAt" timestamptz, "nextReminderAt" timestamptz,
+     lat float8, lng float8, "accuracyM" real, "fixAt" timestamptz,
      "positionDescription" jsonb, "batteryPct" smallint, "zoneNames" jsonb, "ruleMinutes" smallint
    )
    ON CONFLICT (id) DO UPDATE SET

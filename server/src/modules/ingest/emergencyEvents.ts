@@ -6,6 +6,7 @@ import type { AlertChange } from './alertWriter';
 import type { GatewayMessage } from './parseMessage';
 import { getLatestDate } from '../../rules/dates';
 import { evaluateFallCancel, getFallDeadline } from '../../rules/fall';
+import type { EventTime } from '../../rules/fall';
 import { getReportedFix } from '../../rules/fix';
 import { openEmergency } from '../../rules/reminders';
 import { canJoinSos } from '../../rules/sos';
@@ -68,19 +69,25 @@ function applySos(
 
 function applyFall({ device, receivedAt }: EventContext, event: GatewayMessage): AlertChange {
   const alert = buildAlert(device, buildCause(device, 'fall', event), receivedAt);
-  return { alert: { ...alert, state: 'pending', fallDeadlineAt: getFallDeadline(receivedAt) } };
+  const fallDeadlineAt = getFallDeadline(receivedAt);
+  return { alert: { ...alert, ...getEventTime(event), state: 'pending', fallDeadlineAt } };
 }
 
 function applyFallCancel(
   { alerts, receivedAt }: EventContext,
   event: GatewayMessage,
 ): AlertChange[] {
-  const { cancelledFalls, lateFall } = evaluateFallCancel(alerts, event.at, receivedAt);
+  const { cancelledFalls, lateFall } = evaluateFallCancel(alerts, getEventTime(event), receivedAt);
   if (lateFall) return [{ alert: lateFall, eventType: 'late_cancel' }];
   return cancelledFalls.map((fall) => ({
     alert: { ...fall, state: 'cancelled' },
     eventType: 'cancelled',
   }));
+}
+
+function getEventTime({ at, hasDeviceTime, reportedAt }: GatewayMessage): EventTime {
+  const implausibleAtMs = reportedAt && !hasDeviceTime ? reportedAt.getTime() : null;
+  return { occurredAt: at, implausibleAtMs };
 }
 
 function buildCause(device: LocatedDevice, type: EmergencyType, event: GatewayMessage): AlertCause {

@@ -39,6 +39,7 @@ const selectEmergencies = prepareArrayStatement<number, AlertRecord>(
   'select_current_emergencies',
   `SELECT id, device_key AS "deviceKey", type, state, ref_id AS "refId",
      created_at AS "createdAt", occurred_at AS "occurredAt", fall_deadline_at AS "fallDeadlineAt",
+     implausible_at_ms::float8 AS "implausibleAtMs",
      opened_at AS "openedAt", last_press_at AS "lastPressAt",
      last_press_received_at AS "lastPressReceivedAt", next_reminder_at AS "nextReminderAt",
      lat, lng, accuracy_m AS "accuracyM", fix_at AS "fixAt",

@@ -4,7 +4,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { getOnlyRow, runInTransaction } from '../../db/database';
 import { devices, invites, memberships } from '../../db/schema';
-import { createInvalidCodeError, isCodeUsable } from '../../services/oneTimeCodes';
+import { createInvalidCodeError, buildUsableCodeCondition } from '../../services/oneTimeCodes';
 import { getAccountRow, lockAccount } from '../account/repository';
 import { lockDevice } from '../devices/deviceAccess';
 import { loadDevice } from '../devices/repository';
@@ -62,7 +62,7 @@ async function verifyInviteCode(
       and(
         eq(devices.key, invites.deviceKey),
         eq(invites.email, email),
-        isCodeUsable(invites, clock.now()),
+        buildUsableCodeCondition(invites, clock.now()),
       ),
     )
     .returning({ deviceId: devices.id, deviceKey: invites.deviceKey, codeHash: invites.codeHash });

@@ -10,7 +10,7 @@ import { invites } from '../../db/schema';
 import { HttpError } from '../../errors';
 import { EMAIL_TEXTS } from '../../localization/emailTexts';
 import { deliverEmail } from '../../services/deliverEmail';
-import { createOneTimeCode, isCodeUsable } from '../../services/oneTimeCodes';
+import { createOneTimeCode, buildUsableCodeCondition } from '../../services/oneTimeCodes';
 import { consumeRateLimits } from '../../services/rateLimits';
 import { getAccountRow } from '../account/repository';
 import { runAsOwner } from '../devices/deviceAccess';
@@ -27,7 +27,7 @@ export async function listInvites(
   const rows = await database
     .select()
     .from(invites)
-    .where(and(eq(invites.deviceKey, deviceKey), isCodeUsable(invites, clock.now())))
+    .where(and(eq(invites.deviceKey, deviceKey), buildUsableCodeCondition(invites, clock.now())))
     .orderBy(invites.expiresAt, invites.email);
   return rows.map((row) => toInvitedMembership(deviceId, row));
 }

@@ -20,7 +20,7 @@ export async function listMemberships(
   const tokens = await context.database
     .selectDistinct({ accountId: pushTokens.accountId, platform: pushTokens.platform })
     .from(pushTokens)
-    .where(inArray(pushTokens.accountId, accountIds));
+    .where(and(inArray(pushTokens.accountId, accountIds), eq(pushTokens.isPermitted, true)));
   const deliverableTokens = tokens.filter((token) => context.pushSenders[token.platform]);
 
   const activeMemberships = caregivers.map((caregiver): Membership => ({
@@ -46,8 +46,7 @@ export function removeMembership(
 ): Promise<void> {
   const { deviceKey } = access;
   return runWithDeviceLock(database, access, async (transaction, currentAccess) => {
-    // PostgreSQL matches a UUID in either case, so this comparison must too.
-    const isOwnMembership = membershipId.toLowerCase() === currentAccess.membershipId;
+    const isOwnMembership = membershipId === currentAccess.membershipId;
     if (!isOwnMembership) assertOwner(currentAccess);
     if (isOwnMembership && currentAccess.role === 'owner') {
       throw new HttpError(

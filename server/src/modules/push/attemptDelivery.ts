@@ -53,8 +53,10 @@ function isObsolete(delivery: Delivery): boolean {
     }
     case 'device_offline':
       return delivery.isDeviceOnline;
-    case 'alert':
     case 'acknowledged':
+      // After the push of a newer emergency, it would read as the answer to that one.
+      return delivery.hasNewerEmergency;
+    case 'alert':
     case 'test':
       return false;
   }

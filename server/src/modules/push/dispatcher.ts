@@ -52,8 +52,9 @@ export function startDispatcher(context: ServerContext, options: DispatcherOptio
     runBatch: async () => {
       await recordFinishedSends();
       await renewLeases();
-      const startedCount = await startDueSends();
-      return startedCount > 0;
+      await startDueSends();
+      // Each send starts the next run when it finishes.
+      return false;
     },
   });
 
@@ -80,9 +81,9 @@ export function startDispatcher(context: ServerContext, options: DispatcherOptio
     for (const lease of dueLeases) lease.renewedAt = now;
   }
 
-  async function startDueSends(): Promise<number> {
+  async function startDueSends(): Promise<void> {
     const freeSlotCount = options.maxConcurrentSendCount - leasesById.size;
-    if (isStopping || freeSlotCount === 0) return 0;
+    if (isStopping || freeSlotCount === 0) return;
 
     const dueAt = clock.now();
     await options.higherPriorityDispatcher?.pollOutbox();
@@ -91,15 +92,12 @@ export function startDispatcher(context: ServerContext, options: DispatcherOptio
       isEmergency: options.isEmergency,
       dueAt,
       leaseEndsAt: addMs(leasedAt, LEASE_DURATION_MS),
-      excludedConcurrencyKeys: [...leasesById.values()].map(
-        ({ delivery }) => delivery.concurrencyKey,
-      ),
+      excludedIds: [...leasesById.keys()],
       maxCount: freeSlotCount,
     });
     for (const delivery of deliveries) {
       leasesById.set(delivery.id, { delivery, renewedAt: leasedAt, completion: runSend(delivery) });
     }
-    return deliveries.length;
   }
 
   async function runSend(delivery: Delivery): Promise<void> {

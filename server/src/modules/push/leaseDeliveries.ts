@@ -5,8 +5,6 @@ import type { PushKind } from '../../db/schema';
 
 interface BaseDelivery {
   id: string;
-  /** Deliveries with the same key are sent one at a time. */
-  concurrencyKey: string;
   isEmergency: boolean;
   createdAt: Date;
   failedAttemptCount: number;
@@ -36,7 +34,7 @@ export interface AlertDelivery extends DeviceDelivery {
   kind: Exclude<PushKind, 'test' | 'device_offline'>;
   alertId: string;
   alertType: AlertType;
-  /** For the kind "repeated", the time of the latest press. */
+  /** For an SOS, the time of the latest press. */
   occurredAt: Date;
   positionDescription: PositionDescription | null;
   accuracyM: number | null;
@@ -48,6 +46,8 @@ export interface AlertDelivery extends DeviceDelivery {
   ackByName: string | null;
   /** Whether another push of this alert to this token has failed and is still in the outbox. */
   isOtherPushRetrying: boolean;
+  /** Whether the device has an open emergency that opened after this push was enqueued. */
+  hasNewerEmergency: boolean;
 }
 
 /** An outbox row, with the current state of all that its text refers to. */
@@ -58,13 +58,17 @@ interface LeaseRequest {
   /** Deliveries that become available after this time are left in the outbox. */
   dueAt: Date;
   leaseEndsAt: Date;
-  excludedConcurrencyKeys: string[];
+  excludedIds: string[];
   maxCount: number;
 }
 
-// A token gets its routine pushes one at a time, so that a slow token with a long backlog occupies
-// one send slot. An emergency waits for nothing.
-const CONCURRENCY_KEY_SQL = 'CASE WHEN is_emergency THEN id::text ELSE token END';
+// A token gets its routine pushes in order, so that a retried "arrived" cannot follow "left". A slow
+// token with a long backlog thereby occupies only one send slot.
+const HAS_EARLIER_ROUTINE_PUSH_SQL = `EXISTS (
+  SELECT FROM push_deliveries AS other
+  WHERE other.token = push_deliveries.token AND NOT other.is_emergency
+    AND other.sequence_number < push_deliveries.sequence_number
+)`;
 
 // When an outage ends, a routine push can become due before the next retry of an emergency.
 const IS_EMERGENCY_RETRYING_SQL = `EXISTS (
@@ -79,25 +83,19 @@ const FIND_DUE_SQL = `
 
 const LEASE_SQL = `
   WITH due AS (
-    SELECT id, sequence_number, ${CONCURRENCY_KEY_SQL} AS concurrency_key
-    FROM push_deliveries
-    WHERE is_emergency = $1 AND available_at <= $2 AND ${CONCURRENCY_KEY_SQL} <> ALL ($4)
-      AND ($1 OR NOT ${IS_EMERGENCY_RETRYING_SQL})
+    SELECT id FROM push_deliveries
+    WHERE is_emergency = $1 AND available_at <= $2 AND id <> ALL ($4)
+      AND ($1 OR (NOT ${HAS_EARLIER_ROUTINE_PUSH_SQL} AND NOT ${IS_EMERGENCY_RETRYING_SQL}))
     ORDER BY available_at, sequence_number
     LIMIT $5
     FOR UPDATE SKIP LOCKED
-  ), selected AS (
-    SELECT DISTINCT ON (concurrency_key) id
-    FROM due
-    ORDER BY concurrency_key, sequence_number
   ), leased AS (
     UPDATE push_deliveries SET available_at = $3
-    WHERE id = ANY (ARRAY(SELECT id FROM selected))
-    RETURNING *, ${CONCURRENCY_KEY_SQL} AS concurrency_key
+    WHERE id = ANY (ARRAY(SELECT id FROM due))
+    RETURNING *
   )
   SELECT
     leased.id, leased.kind, leased.token,
-    leased.concurrency_key AS "concurrencyKey",
     leased.is_emergency AS "isEmergency",
     leased.created_at AS "createdAt",
     leased.failed_attempt_count AS "failedAttemptCount",
@@ -110,8 +108,7 @@ const LEASE_SQL = `
     device_states.online_since IS NOT NULL AS "isDeviceOnline",
     alerts.id AS "alertId",
     alerts.type AS "alertType",
-    CASE leased.kind WHEN 'repeated' THEN alerts.last_press_at ELSE alerts.occurred_at END
-      AS "occurredAt",
+    coalesce(alerts.last_press_at, alerts.occurred_at) AS "occurredAt",
     alerts.position_description AS "positionDescription",
     alerts.accuracy_m AS "accuracyM",
     alerts.fix_at AS "fixAt",
@@ -124,7 +121,12 @@ const LEASE_SQL = `
       SELECT FROM push_deliveries AS other
       WHERE other.alert_id = leased.alert_id AND other.token = leased.token
         AND other.id <> leased.id AND other.failed_attempt_count > 0
-    ) AS "isOtherPushRetrying"
+    ) AS "isOtherPushRetrying",
+    EXISTS (
+      SELECT FROM alerts AS other
+      WHERE other.device_key = alerts.device_key AND other.type IN ('sos', 'fall')
+        AND other.state = 'open' AND other.opened_at > leased.created_at
+    ) AS "hasNewerEmergency"
   FROM leased
   JOIN push_tokens ON push_tokens.token = leased.token
   LEFT JOIN memberships ON memberships.id = leased.membership_id
@@ -137,7 +139,7 @@ const LEASE_SQL = `
 /** Returns due deliveries, oldest first, and hides them from all workers until `leaseEndsAt`. */
 export async function leaseDeliveries(
   database: Database,
-  { isEmergency, dueAt, leaseEndsAt, excludedConcurrencyKeys, maxCount }: LeaseRequest,
+  { isEmergency, dueAt, leaseEndsAt, excludedIds, maxCount }: LeaseRequest,
 ): Promise<Delivery[]> {
   // Most polls find nothing, and LEASE_SQL takes far longer to plan than this check takes to run.
   const { rowCount } = await database.$client.query({
@@ -150,7 +152,7 @@ export async function leaseDeliveries(
   const { rows } = await database.$client.query<Delivery>({
     name: 'lease_deliveries',
     text: LEASE_SQL,
-    values: [isEmergency, dueAt, leaseEndsAt, excludedConcurrencyKeys, maxCount],
+    values: [isEmergency, dueAt, leaseEndsAt, excludedIds, maxCount],
   });
   return rows;
 }

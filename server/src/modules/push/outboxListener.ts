@@ -29,7 +29,7 @@ export function startOutboxListener(
   }
 
   const loop = startPollingWorker({
-    name: 'push_listener',
+    name: 'outboxListener',
     intervalMs: CHECK_INTERVAL_MS,
     logger,
     runBatch: async () => {

@@ -1,10 +1,10 @@
 import {
-  APPROXIMATE_ACCURACY_M,
   capitalizeFirstLetter,
   formatDistance,
   formatDuration,
   formatPosition,
   getElapsedMs,
+  isApproximatePosition,
   MINUTE_MS,
 } from '@nearwell/shared';
 
@@ -38,8 +38,8 @@ function renderOfflineText(
 ): PushText {
   const texts = PUSH_TEXTS[locale];
   return {
-    title: texts.offlineTitle(wearerName),
-    body: texts.offlineBody(formatAge(lastSeenAt, now)),
+    title: texts.formatOfflineTitle(wearerName),
+    body: texts.formatOfflineBody(formatAge(lastSeenAt, now)),
   };
 }
 
@@ -50,12 +50,12 @@ function renderAlertText(delivery: AlertDelivery, now: Date): PushText {
 
   const sentences: string[] = [];
   if (delivery.kind === 'reminder') sentences.push(texts.unacknowledged);
-  if (!isCurrent(occurredAt, now)) sentences.push(texts.eventAge(formatAge(occurredAt, now)));
+  if (!isCurrent(occurredAt, now)) sentences.push(texts.formatEventAge(formatAge(occurredAt, now)));
   sentences.push(renderPosition(delivery, now));
 
   // A delayed first push also takes this form, so that it does not read as unanswered.
   if (delivery.isAcknowledged) {
-    const title = texts.acknowledged(delivery.ackByName ?? texts.unnamedCaregiver);
+    const title = texts.formatAcknowledgement(delivery.ackByName ?? texts.unnamedCaregiver);
     return { title, body: joinSentences([headline, ...sentences]) };
   }
   return { title: headline, body: joinSentences(sentences) };
@@ -64,7 +64,7 @@ function renderAlertText(delivery: AlertDelivery, now: Date): PushText {
 function renderHeadline(delivery: AlertDelivery): string {
   const { locale, wearerName, batteryPct } = delivery;
   const texts = PUSH_TEXTS[locale];
-  if (delivery.kind === 'repeated') return texts.repeatedSos(wearerName);
+  if (delivery.kind === 'repeated') return texts.formatRepeatedSos(wearerName);
 
   const headline = texts.headlines[delivery.alertType]({
     wearerName,
@@ -77,7 +77,7 @@ function renderHeadline(delivery: AlertDelivery): string {
 
 function renderZoneNames({ locale, zoneNames }: AlertDelivery): string {
   return zoneNames.length > MAX_NAMED_ZONE_COUNT
-    ? PUSH_TEXTS[locale].zoneCount(zoneNames.length)
+    ? PUSH_TEXTS[locale].formatZoneCount(zoneNames.length)
     : new Intl.ListFormat(locale).format(zoneNames);
 }
 
@@ -88,18 +88,14 @@ function renderPosition(
   const texts = PUSH_TEXTS[locale];
   if (positionDescription === null || accuracyM === null || fixAt === null) return texts.noPosition;
 
-  const isApproximate =
-    accuracyM > APPROXIMATE_ACCURACY_M ||
-    positionDescription.kind === 'near_zone' ||
-    (positionDescription.kind === 'outside_zone' && positionDescription.isApproximate);
   const phrase = formatPosition(positionDescription, locale);
-  const position = isApproximate
-    ? texts.approximatePosition(phrase, formatDistance(accuracyM, locale))
+  const position = isApproximatePosition(positionDescription, accuracyM)
+    ? texts.formatApproximatePosition(phrase, formatDistance(accuracyM, locale))
     : phrase;
 
   return isCurrent(fixAt, now)
     ? capitalizeFirstLetter(position)
-    : texts.earlierPosition(position, formatAge(fixAt, now));
+    : texts.formatEarlierPosition(position, formatAge(fixAt, now));
 }
 
 function isCurrent(at: Date, now: Date): boolean {

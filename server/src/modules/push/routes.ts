@@ -1,7 +1,7 @@
 import { pushTokenRequestSchema } from '@nearwell/shared';
 import { Router } from 'express';
 
-import { deletePushTokens, registerPushToken } from './pushTokens';
+import { registerPushToken } from './pushTokens';
 import { enqueueTestPush } from './testPush';
 import type { ServerContext } from '../../context';
 import { parseInput } from '../../errors';
@@ -13,11 +13,6 @@ export function createPushRouter(context: ServerContext): Router {
     const registration = parseInput(pushTokenRequestSchema, request.body);
     const { session } = response.locals;
     response.status(201).json(await registerPushToken(context, session, registration));
-  });
-
-  router.delete('/push-tokens', async (_request, response) => {
-    await deletePushTokens(context, response.locals.session);
-    response.status(204).end();
   });
 
   router.post('/account/test-notification', async (_request, response) => {

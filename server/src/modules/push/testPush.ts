@@ -5,12 +5,13 @@ import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/database';
 import { pushDeliveries, pushTokens } from '../../db/schema';
 import { HttpError } from '../../errors';
+import { consumeRateLimits } from '../../services/rateLimits';
 
 /** Enqueues a push to each of the account's phones, as an emergency so that it tests the alarm. */
-export async function enqueueTestPush(
-  { database, clock, pushSenders }: ServerContext,
-  accountId: string,
-): Promise<void> {
+export async function enqueueTestPush(context: ServerContext, accountId: string): Promise<void> {
+  const { database, clock, pushSenders } = context;
+  await consumeRateLimits(context, [{ name: 'testPushesPerAccount', subject: accountId }]);
+
   await runInTransaction(database, async (transaction) => {
     const tokens = await transaction
       .select()

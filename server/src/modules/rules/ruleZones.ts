@@ -28,7 +28,7 @@ export async function validateZoneIds(
     .where(eq(zones.deviceKey, deviceKey));
   const deviceZoneIds = new Set(rows.map(({ id }) => id));
 
-  const uniqueIds = [...new Set(zoneIds.map((id) => id.toLowerCase()))];
+  const uniqueIds = [...new Set(zoneIds)];
   const unknownId = uniqueIds.find((id) => !deviceZoneIds.has(id));
   if (unknownId) {
     throw createInputError({ zoneIds: `must name zones of this device, received ${unknownId}` });
@@ -45,7 +45,7 @@ export async function alignRulesWithZone(
   const affectedRules = await transaction
     .select()
     .from(rules)
-    .where(and(matchRulesOfZone(zone), eq(rules.enabled, true)));
+    .where(and(buildZoneCondition(zone), eq(rules.enabled, true)));
   await recomputeRules(transaction, zone.deviceKey, affectedRules, now);
 }
 
@@ -58,12 +58,12 @@ export async function removeZoneFromRules(
   await transaction
     .update(rules)
     .set({ enabled: false, ...IDLE_RULE_STATE })
-    .where(and(matchRulesOfZone(zone), sql`cardinality(${rules.zoneIds}) = 1`));
+    .where(and(buildZoneCondition(zone), sql`cardinality(${rules.zoneIds}) = 1`));
 
   const affectedRules = await transaction
     .update(rules)
     .set({ zoneIds: sql`array_remove(${rules.zoneIds}, ${zone.id})` })
-    .where(matchRulesOfZone(zone))
+    .where(buildZoneCondition(zone))
     .returning();
   const enabledRules = affectedRules.filter(({ enabled }) => enabled);
   await recomputeRules(transaction, zone.deviceKey, enabledRules, now);
@@ -85,6 +85,6 @@ export async function recomputeRules(
   return alignedRules;
 }
 
-function matchRulesOfZone(zone: ZoneReference): SQL | undefined {
+function buildZoneCondition(zone: ZoneReference): SQL | undefined {
   return and(eq(rules.deviceKey, zone.deviceKey), arrayContains(rules.zoneIds, [zone.id]));
 }

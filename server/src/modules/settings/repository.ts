@@ -70,7 +70,7 @@ export async function linkAutoAnswerNumber(
   membership: { id: string; deviceKey: number },
   phone: string,
 ): Promise<void> {
-  // Otherwise a caregiver could claim other people's numbers by editing their profile.
+  // Otherwise a caregiver could link every number of the list by editing their profile repeatedly.
   const isLinkedToCaregiver = eq(autoAnswerNumbers.membershipId, membership.id);
   if ((await transaction.$count(autoAnswerNumbers, isLinkedToCaregiver)) > 0) return;
 

@@ -1,3 +1,4 @@
+import { isApproximatePosition } from '@nearwell/shared';
 import { eq } from 'drizzle-orm';
 
 import { createSweep } from './sweep';
@@ -11,6 +12,7 @@ import type { AlertChange } from '../../modules/ingest/alertWriter';
 import { loadDevices } from '../../modules/ingest/deviceLoader';
 import { loadLatestFixes } from '../../modules/ingest/fixRepository';
 import { getNextReminderAt, openEmergency } from '../../rules/reminders';
+import type { PositionFix } from '../../rules/types';
 
 /** Opens and pushes the falls that reached their deadline without a cancel. */
 export function createFallSweep({ emergencyDatabase, clock }: ServerContext): Sweep {
@@ -46,12 +48,19 @@ async function changeDueAlerts(
   const changes = dueAlerts.map((alert) => {
     const device = devices.find(({ key }) => key === alert.deviceKey);
     const fix = latestFixes.get(alert.deviceKey);
-    // A pendant often reports an emergency before its receiver has a fix.
-    const lacksOwnFix = alert.fixAt === null || alert.fixAt < alert.occurredAt;
-    const position = lacksOwnFix && device && fix ? buildAlertPosition(device, fix) : null;
+    const position =
+      device && fix && isBetterFix(fix, alert) ? buildAlertPosition(device, fix) : null;
     return changeAlert({ ...alert, ...position }, now);
   });
   await saveAlertChanges(transaction, changes, now);
+}
+
+/** A pendant often reports an emergency before its GPS receiver has a fix. */
+function isBetterFix(fix: PositionFix, alert: AlertRecord): boolean {
+  const { fixAt, accuracyM, positionDescription } = alert;
+  if (fixAt === null || accuracyM === null || fixAt < alert.occurredAt) return true;
+  const isMoreAccurate = fix.at > fixAt && fix.accuracyM < accuracyM;
+  return isMoreAccurate && isApproximatePosition(positionDescription, accuracyM);
 }
 
 function confirmFall(fall: AlertRecord, now: Date): AlertChange {
