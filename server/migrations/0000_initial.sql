@@ -120,6 +120,7 @@ CREATE TABLE "device_photos" (
 --> statement-breakpoint
 CREATE TABLE "device_states" (
 	"device_key" integer PRIMARY KEY NOT NULL,
+	"unpaired_at" timestamp (3) with time zone,
 	"last_seen_at" timestamp (3) with time zone,
 	"online_since" timestamp (3) with time zone,
 	"offline_check_at" timestamp (3) with time zone,
@@ -139,7 +140,6 @@ CREATE TABLE "devices" (
 	"time_zone" text NOT NULL,
 	"emergency_notes" text DEFAULT '' NOT NULL,
 	"position_interval_min" smallint DEFAULT 5 NOT NULL,
-	"paired_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "devices_id_unique" UNIQUE("id"),
 	CONSTRAINT "devices_imei_unique" UNIQUE("imei")
 );
@@ -280,6 +280,6 @@ CREATE INDEX "push_deliveries_membership_id_index" ON "push_deliveries" USING bt
 CREATE INDEX "push_deliveries_alert_id_index" ON "push_deliveries" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_account_id_index" ON "push_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "rules_device_key_index" ON "rules" USING btree ("device_key");--> statement-breakpoint
+CREATE INDEX "rules_device_key_sequence_number_index" ON "rules" USING btree ("device_key","sequence_number");--> statement-breakpoint
 CREATE INDEX "rules_deadline_index" ON "rules" USING btree ("deadline_at") WHERE "rules"."deadline_at" IS NOT NULL;--> statement-breakpoint
-CREATE INDEX "zones_device_key_index" ON "zones" USING btree ("device_key");
+CREATE INDEX "zones_device_key_sequence_number_index" ON "zones" USING btree ("device_key","sequence_number");

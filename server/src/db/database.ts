@@ -39,6 +39,8 @@ export function createDatabase(
     // An idle connection stays open, so that an SOS after a quiet night waits for no handshake.
     idleTimeoutMillis: 0,
     keepAlive: true,
+    // Sends a statement without waiting for the previous result. They still run in order.
+    pipeline: true,
   });
 
   // A lost connection emits "error" on the pool while idle and on the client while checked out.
@@ -56,6 +58,9 @@ export function createDatabase(
 /**
  * Runs `callback` in a transaction. Unlike Drizzle's own transaction object, `transaction.$client`
  * exposes the connection, which hot paths need for named prepared statements.
+ *
+ * A branch of a Promise.all in `callback` must not write after its first await. If another branch
+ * failed, that write would follow the ROLLBACK and commit by itself.
  */
 export async function runInTransaction<Result>(
   database: Database,

@@ -2,7 +2,7 @@ import { getElapsedMs } from '@nearwell/shared';
 
 import { evaluateBattery } from './battery';
 import { getEarliestDate } from './dates';
-import { isFromPreviousWearer, resolveFix } from './fix';
+import { isFromPreviousWearer, resolveFixes } from './fix';
 import { isInactivityDue } from './inactivity';
 import { getSilenceDeadline, markSeen } from './offline';
 import { scheduleDeadline, trackExcursion } from './outOfZone';
@@ -19,37 +19,25 @@ export interface DeviceEvaluation {
   causes: AlertCause[];
 }
 
-interface ReportsEvaluation extends DeviceEvaluation {
-  /** The fixes for History, including late and retransmitted ones. */
-  fixesByReport: Map<DeviceReport, PositionFix>;
-}
-
 /** Runs the battery, zone, out-of-zone and inactivity rules on `reports`, in their order. */
 export function evaluateReports(
   previousDevice: TrackedDevice,
   reports: readonly DeviceReport[],
   receivedAt: Date,
-): ReportsEvaluation {
+): DeviceEvaluation {
   const device = markSeen(previousDevice, receivedAt);
-  const fixesByReport = new Map<DeviceReport, PositionFix>();
-  const evaluation: ReportsEvaluation = {
-    previousDevice,
-    device,
-    newFix: null,
-    causes: [],
-    fixesByReport,
-  };
+  const evaluation: DeviceEvaluation = { previousDevice, device, newFix: null, causes: [] };
+  const fixesByReport = resolveFixes(device, reports);
 
   // Restores the deadlines that `evaluateDeadlines` suspended while the device was offline.
   updateRules(device, 'out_of_zone', (rule) => (rule.deadlineAt ? rule : scheduleDeadline(rule)));
 
   let hasCurrentReport = false;
   for (const report of reports) {
-    const fix = resolveFix(device, report);
+    const fix = fixesByReport.get(report);
     const sinceLastFixMs = device.lastFixAt
       ? getElapsedMs(device.lastFixAt, (fix ?? report).at)
       : Infinity;
-    if (fix) fixesByReport.set(report, fix);
     if (fix && sinceLastFixMs > 0) applyFix(evaluation, fix, receivedAt);
     if (!isFromPreviousWearer(report, device.unpairedAt))
       applyBattery(evaluation, report, receivedAt);

@@ -1,29 +1,36 @@
 import { addMs } from '@nearwell/shared';
 import { describe, expect, it } from 'vitest';
 
-import { resolveFix } from './fix';
-import { buildDevice, buildReport, getTimeAtMinute, START_TIME } from './testFactories';
+import { resolveFixes } from './fix';
+import { buildReport, getTimeAtMinute, START_TIME } from './testFactories';
+import type { DeviceReport } from './types';
 
-describe('resolveFix', () => {
-  const device = buildDevice({ unpairedAt: getTimeAtMinute(-10), lastFixAt: START_TIME });
+const device = { unpairedAt: getTimeAtMinute(-10), lastFixAt: START_TIME };
 
+function getFixTimes(...reports: DeviceReport[]) {
+  return [...resolveFixes(device, reports).values()].map(({ at }) => at);
+}
+
+function buildUndatedReport(receiptMinute: number) {
+  return { ...buildReport(0, receiptMinute), hasDeviceTime: false };
+}
+
+describe('resolveFixes', () => {
   it('drops a fix dated before the pendant was unpaired', () => {
-    expect(resolveFix(device, buildReport(0, -11))).toBeNull();
+    expect(getFixTimes(buildReport(0, -11))).toEqual([]);
   });
 
   it('keeps the time of a late fix dated after the pendant was unpaired', () => {
-    expect(resolveFix(device, buildReport(0, -9))?.at).toEqual(getTimeAtMinute(-9));
+    expect(getFixTimes(buildReport(0, -9))).toEqual([getTimeAtMinute(-9)]);
   });
 
   it('keeps the receipt time of an undated fix', () => {
-    const report = { ...buildReport(0, 1), hasDeviceTime: false };
-
-    expect(resolveFix(device, report)?.at).toEqual(getTimeAtMinute(1));
+    expect(getFixTimes(buildUndatedReport(1))).toEqual([getTimeAtMinute(1)]);
   });
 
-  it('dates an undated fix after a latest fix with the same receipt time', () => {
-    const report = { ...buildReport(0, 0), hasDeviceTime: false };
+  it('dates each undated fix after the previous fix with the same receipt time', () => {
+    const fixTimes = getFixTimes(buildUndatedReport(0), buildUndatedReport(0));
 
-    expect(resolveFix(device, report)?.at).toEqual(addMs(START_TIME, 1));
+    expect(fixTimes).toEqual([addMs(START_TIME, 1), addMs(START_TIME, 2)]);
   });
 });

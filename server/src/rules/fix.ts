@@ -15,11 +15,22 @@ export function getReportedFix(report: DeviceReport, unpairedAt: Date | null): P
 }
 
 /**
- * Returns the fix to store for `report`. A fix without a device time is dated after the latest
- * fix, because the messages of a batch share one receipt time and would count as duplicates.
+ * Returns the fixes to store, including late and retransmitted ones. A fix without a device time is
+ * dated after the latest fix, because the messages of a batch share one receipt time and would count
+ * as duplicates.
  */
-export function resolveFix(device: TrackedDevice, report: DeviceReport): PositionFix | null {
-  const fix = getReportedFix(report, device.unpairedAt);
-  if (fix === null || report.hasDeviceTime || device.lastFixAt === null) return fix;
-  return { ...fix, at: getLatestDate(fix.at, addMs(device.lastFixAt, 1)) };
+export function resolveFixes(
+  device: Pick<TrackedDevice, 'lastFixAt' | 'unpairedAt'>,
+  reports: readonly DeviceReport[],
+): Map<DeviceReport, PositionFix> {
+  const fixesByReport = new Map<DeviceReport, PositionFix>();
+  let { lastFixAt } = device;
+  for (const report of reports) {
+    const fix = getReportedFix(report, device.unpairedAt);
+    if (fix === null) continue;
+    if (lastFixAt && !report.hasDeviceTime) fix.at = getLatestDate(fix.at, addMs(lastFixAt, 1));
+    fixesByReport.set(report, fix);
+    lastFixAt = getLatestDate(fix.at, lastFixAt);
+  }
+  return fixesByReport;
 }

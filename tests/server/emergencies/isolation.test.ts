@@ -5,7 +5,7 @@ import { FALL, SOS } from './support';
 import { createPairedDevice } from '../../support/factories';
 import type { Caregiver } from '../../support/factories';
 import { buildPosition, sendMessages } from '../../support/gateway';
-import { getAlerts, getPushes } from '../../support/queries';
+import { getAlerts, getLatestState, getPushes } from '../../support/queries';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -46,6 +46,17 @@ describe('emergency isolation', () => {
 
     expect(await getAlerts(paired)).toMatchObject([{ type: 'sos', state: 'open' }]);
     expect(await getPushes(server, paired.owner)).toHaveLength(1);
+  });
+
+  it('stores no reading or alert of a batch whose fixes fail', async () => {
+    const paired = await createPairedDevice(server);
+    const message = buildPosition(50, { imei: paired.device.imei, bat: 19 });
+    await failFixInserts();
+
+    await server.gateway.post('/gateway/messages').send(message).expect(500);
+
+    expect((await getLatestState(paired)).device.batteryPct).toBeNull();
+    expect(await getAlerts(paired)).toEqual([]);
   });
 
   it('pushes an SOS while the general pool is exhausted', async () => {

@@ -1,5 +1,5 @@
 import { runInTransaction } from '@nearwell/server/db/database';
-import { lockDevicesByImei } from '@nearwell/server/modules/ingest/deviceLoader';
+import { addZonesAndRules, lockDevicesByImei } from '@nearwell/server/modules/ingest/deviceLoader';
 import { describe, expect, it } from 'vitest';
 
 import { createPairedDevice } from '../../support/factories';
@@ -11,13 +11,13 @@ const server = await startTestServer();
 
 function getIdleTimeoutWhileLocked({ device }: PairedDevice) {
   return runInTransaction(server.getContext().database, async (transaction) => {
-    await lockDevicesByImei(transaction, [device.imei]);
+    await addZonesAndRules(transaction, await lockDevicesByImei(transaction, [device.imei]));
     const { rows } = await transaction.$client.query('SHOW idle_in_transaction_session_timeout');
     return rows[0].idle_in_transaction_session_timeout;
   });
 }
 
-describe('a transaction that locks a device', () => {
+describe('a transaction that loads a device', () => {
   it.each([
     { zoneCount: 40, expectedTimeout: '3s' },
     { zoneCount: 41, expectedTimeout: '30s' },

@@ -27,8 +27,8 @@ async function insertDevicesWithFixes(imeiPrefix: string, deviceCount: number, f
        SELECT $1::text || index, '+34611000000' FROM generate_series(1, $2) AS index
        RETURNING imei
      ), new_devices AS (
-       INSERT INTO devices (imei, wearer_name, time_zone, paired_at)
-       SELECT imei, 'Carmen', 'UTC', $4::timestamptz FROM new_pendants
+       INSERT INTO devices (imei, wearer_name, time_zone)
+       SELECT imei, 'Carmen', 'UTC' FROM new_pendants
        RETURNING key
      )
      INSERT INTO fixes (device_key, at, lat, lng, accuracy_m, source)

@@ -50,7 +50,6 @@ export const devices = pgTable('devices', {
   timeZone: text().notNull(),
   emergencyNotes: text().notNull().default(''),
   positionIntervalMin: smallint().$type<PositionIntervalMin>().notNull().default(5),
-  pairedAt: timestamptz().notNull(),
 });
 
 /**
@@ -63,6 +62,8 @@ export const deviceStates = pgTable(
     deviceKey: integer()
       .primaryKey()
       .references(() => devices.key, { onDelete: 'cascade' }),
+    /** A copy of the pendant's, which cannot change during a pairing. It saves ingest a join. */
+    unpairedAt: timestamptz(),
     lastSeenAt: timestamptz(),
     /** Null while the device is offline or has never reported. */
     onlineSince: timestamptz(),

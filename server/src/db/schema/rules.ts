@@ -43,7 +43,7 @@ export const rules = pgTable(
     activeTo: text(),
   },
   (table) => [
-    index().on(table.deviceKey),
+    index().on(table.deviceKey, table.sequenceNumber),
     index('rules_deadline_index')
       .on(table.deadlineAt)
       .where(sql`${table.deadlineAt} IS NOT NULL`),

@@ -22,5 +22,5 @@ export const zones = pgTable(
     /** The time of the entry that made `lastInside` true; null when the state was set silently. */
     enteredAt: timestamptz(),
   },
-  (table) => [index().on(table.deviceKey)],
+  (table) => [index().on(table.deviceKey, table.sequenceNumber)],
 );

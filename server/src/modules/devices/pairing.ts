@@ -49,14 +49,17 @@ export async function claimDevice(
     // The unique index on `imei` decides between concurrent claims.
     const [device] = await transaction
       .insert(devices)
-      .values({ imei, wearerName, timeZone, pairedAt: now })
+      .values({ imei, wearerName, timeZone })
       .onConflictDoNothing({ target: devices.imei })
       .returning({ deviceId: devices.id, deviceKey: devices.key });
     if (!device) throw createAlreadyClaimedError(imei);
 
     const { deviceId, deviceKey } = device;
     const autoAnswerPhones = [sosContact.phone, owner.phone].filter((phone) => phone !== null);
-    await transaction.insert(deviceStates).values({ deviceKey });
+    const { unpairedAt } = getOnlyRow(
+      await transaction.select().from(pendants).where(eq(pendants.imei, imei)),
+    );
+    await transaction.insert(deviceStates).values({ deviceKey, unpairedAt });
     await transaction
       .insert(memberships)
       .values({ deviceKey, accountId, role: 'owner', createdAt: now });

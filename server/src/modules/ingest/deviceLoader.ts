@@ -4,7 +4,7 @@ import { extendIdleTimeout } from '../../db/database';
 import type { Transaction } from '../../db/database';
 import type { TrackedDevice, TrackedRule, TrackedZone } from '../../rules/types';
 
-type DeviceRow = Omit<TrackedDevice, 'zones' | 'rules'>;
+export type DeviceRow = Omit<TrackedDevice, 'zones' | 'rules'>;
 
 /** Up to this many zones and rules, a device's longest backlog is evaluated in under a second. */
 const MAX_ORDINARY_ZONE_AND_RULE_COUNT = 40;
@@ -17,13 +17,12 @@ const SELECT_DEVICES_SQL = `
     battery_pct AS "batteryPct", battery_at AS "batteryAt", is_battery_armed AS "isBatteryArmed",
     last_moved_at AS "lastMovedAt", last_fix_at AS "lastFixAt"
   FROM devices
-  JOIN pendants USING (imei)
   JOIN device_states ON device_states.device_key = devices.key`;
 
 // Every transaction takes its device locks in key order, so overlapping batches cannot deadlock.
 // After a wait, PostgreSQL reads the locked row again. The joined settings may predate the wait,
 // which is the same as if the batch had come first.
-const lockDevices = prepareArrayStatement<string, DeviceRow>(
+export const lockDevicesByImei = prepareArrayStatement<string, DeviceRow>(
   'lock_tracked_devices',
   `${SELECT_DEVICES_SQL} WHERE imei = ANY($1) ORDER BY devices.key FOR UPDATE OF device_states`,
 );
@@ -40,7 +39,7 @@ const selectZones = prepareArrayStatement<number, TrackedZone & { deviceKey: num
      last_inside AS "lastInside", entered_at AS "enteredAt"
    FROM zones
    WHERE device_key = ANY($1)
-   ORDER BY sequence_number`,
+   ORDER BY device_key, sequence_number`,
 );
 
 // pg parses JSON natively, and an array literal character by character.
@@ -51,16 +50,8 @@ const selectEnabledRules = prepareArrayStatement<number, TrackedRule & { deviceK
      deadline_at AS "deadlineAt", active_from AS "activeFrom", active_to AS "activeTo"
    FROM rules
    WHERE device_key = ANY($1) AND enabled
-   ORDER BY sequence_number`,
+   ORDER BY device_key, sequence_number`,
 );
-
-/** Locks and loads the paired devices among `imeis`. */
-export async function lockDevicesByImei(
-  transaction: Transaction,
-  imeis: string[],
-): Promise<TrackedDevice[]> {
-  return addZonesAndRules(transaction, await lockDevices(transaction, imeis));
-}
 
 /** Loads devices that `transaction` has already locked. */
 export async function loadDevices(
@@ -71,13 +62,15 @@ export async function loadDevices(
 }
 
 /** The locking statement cannot read these: it would see them as they were before its wait. */
-async function addZonesAndRules(
+export async function addZonesAndRules(
   transaction: Transaction,
   deviceRows: DeviceRow[],
 ): Promise<TrackedDevice[]> {
   const deviceKeys = deviceRows.map(({ key }) => key);
-  const zoneRows = await selectZones(transaction, deviceKeys);
-  const ruleRows = await selectEnabledRules(transaction, deviceKeys);
+  const [zoneRows, ruleRows] = await Promise.all([
+    selectZones(transaction, deviceKeys),
+    selectEnabledRules(transaction, deviceKeys),
+  ]);
 
   const zonesByDeviceKey = groupBy(zoneRows, ({ deviceKey }) => deviceKey);
   const rulesByDeviceKey = groupBy(ruleRows, ({ deviceKey }) => deviceKey);

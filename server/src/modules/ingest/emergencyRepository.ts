@@ -1,6 +1,7 @@
 import { addMs, MINUTE_MS } from '@nearwell/shared';
 
 import type { AlertRecord } from './alertRecord';
+import { findDuplicates } from './findDuplicates';
 import type { GatewayMessage } from './parseMessage';
 import { prepareArrayStatement, prepareRecordStatement } from './preparedStatement';
 import type { Transaction } from '../../db/database';
@@ -57,26 +58,23 @@ export async function recordReceipts(
   events: DeviceEvent[],
   receivedAt: Date,
 ): Promise<{ duplicates: Set<GatewayMessage> }> {
-  const receiptsByMessage = new Map<GatewayMessage, Receipt>();
-  for (const { deviceKey, message } of events) {
+  const entries = events.flatMap(({ deviceKey, message }) => {
     const { type, reportedAt } = message;
-    if (reportedAt === null) continue;
-    receiptsByMessage.set(message, { deviceKey, type, reportedAtMs: reportedAt.getTime() });
-  }
+    if (reportedAt === null) return [];
+    return [{ message, receipt: { deviceKey, type, reportedAtMs: reportedAt.getTime() } }];
+  });
 
-  const receipts = [...receiptsByMessage.values()];
+  const receipts = entries.map(({ receipt }) => receipt);
   const deviceKeys = receipts.map(({ deviceKey }) => deviceKey);
   const expiredAt = addMs(receivedAt, -RETRANSMISSION_WINDOW_MS);
   await deleteExpiredReceipts(transaction, deviceKeys, expiredAt);
   const insertedReceipts = await insertNewReceipts(transaction, receipts, receivedAt);
 
-  const insertedKeys = new Set(insertedReceipts.map(formatReceiptKey));
-  const duplicates = new Set<GatewayMessage>();
-  for (const [message, receipt] of receiptsByMessage) {
-    // `delete` is true only for the first message with an inserted key.
-    if (!insertedKeys.delete(formatReceiptKey(receipt))) duplicates.add(message);
-  }
-  return { duplicates };
+  const insertedKeys = insertedReceipts.map(formatReceiptKey);
+  const duplicates = findDuplicates(entries, insertedKeys, ({ receipt }) =>
+    formatReceiptKey(receipt),
+  );
+  return { duplicates: new Set(duplicates.map(({ message }) => message)) };
 }
 
 /** Returns the SOS and fall alerts that a new event can affect, oldest first. */

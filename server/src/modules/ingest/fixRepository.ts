@@ -1,3 +1,4 @@
+import { findDuplicates } from './findDuplicates';
 import { prepareArrayStatement, prepareRecordStatement, toUnixSeconds } from './preparedStatement';
 import type { Transaction } from '../../db/database';
 import type { PositionFix, ReportedPosition } from '../../rules/types';
@@ -47,11 +48,10 @@ export async function insertFixes<Entry extends { deviceKey: number; fix: Positi
     ...fix,
     at: toUnixSeconds(fix.at),
   }));
-  const insertedKeys = new Set((await insertNewFixes(transaction, rows)).map(formatFixKey));
+  const insertedKeys = (await insertNewFixes(transaction, rows)).map(formatFixKey);
 
-  // `delete` is true only for the first entry with an inserted key.
-  const duplicates = entries.filter(
-    ({ deviceKey, fix }) => !insertedKeys.delete(formatFixKey({ deviceKey, at: fix.at })),
+  const duplicates = findDuplicates(entries, insertedKeys, ({ deviceKey, fix }) =>
+    formatFixKey({ deviceKey, at: fix.at }),
   );
   return { duplicates };
 }

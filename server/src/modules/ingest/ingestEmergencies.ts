@@ -1,7 +1,7 @@
 import { isEmergencyType } from '@nearwell/shared';
 
 import { saveAlertChanges } from './alertWriter';
-import { lockDevicesByImei } from './deviceLoader';
+import { addZonesAndRules, lockDevicesByImei } from './deviceLoader';
 import { applyEmergencyEvents } from './emergencyEvents';
 import type { LocatedDevice } from './emergencyEvents';
 import { loadCurrentEmergencies, recordReceipts } from './emergencyRepository';
@@ -26,7 +26,7 @@ export async function ingestEmergencies(
   receivedAt: Date,
 ): Promise<Map<GatewayMessage, MessageResult>> {
   const imeis = messages.filter(isEmergencyEvent).map(({ imei }) => imei);
-  const devices = await lockDevicesByImei(transaction, imeis);
+  const devices = await addZonesAndRules(transaction, await lockDevicesByImei(transaction, imeis));
   const deviceKeys = devices.map(({ key }) => key);
   const storedFixes = await loadLatestFixes(transaction, deviceKeys);
   const currentAlerts = await loadCurrentEmergencies(transaction, deviceKeys, receivedAt);

@@ -1,4 +1,5 @@
-import { lockDevicesByImei } from './deviceLoader';
+import { addZonesAndRules, lockDevicesByImei } from './deviceLoader';
+import type { DeviceRow } from './deviceLoader';
 import { insertFixes } from './fixRepository';
 import { groupBy } from './groupBy';
 import { rejectMessage } from './parseMessage';
@@ -7,6 +8,8 @@ import { confirmConfigs, findRegisteredImeis } from './pendantRepository';
 import { saveEvaluations } from './saveEvaluations';
 import type { Transaction } from '../../db/database';
 import { evaluateReports } from '../../rules/device';
+import type { DeviceEvaluation } from '../../rules/device';
+import { resolveFixes } from '../../rules/fix';
 import type { DeviceReport } from '../../rules/types';
 
 /**
@@ -21,13 +24,11 @@ export async function ingestReports(
   const messagesByImei = groupBy(messages, ({ imei }) => imei);
   const devices = await lockDevicesByImei(transaction, [...messagesByImei.keys()]);
 
-  const evaluations = devices.map((device) =>
-    evaluateReports(device, messagesByImei.get(device.imei) ?? [], receivedAt),
-  );
-  const reportedFixes = evaluations.flatMap(({ device, fixesByReport }) =>
-    Array.from(fixesByReport, ([report, fix]) => ({ deviceKey: device.key, fix, report })),
-  );
-  const { duplicates } = await insertFixes(transaction, reportedFixes);
+  // PostgreSQL inserts the fixes while this process evaluates the rules.
+  const [evaluations, { duplicateReports }] = await Promise.all([
+    evaluateDevices(transaction, devices, messagesByImei, receivedAt),
+    storeFixes(transaction, devices, messagesByImei),
+  ]);
   await saveEvaluations(transaction, evaluations, receivedAt);
 
   const configAcks = messages.filter(({ type }) => type === 'config_ack');
@@ -37,7 +38,6 @@ export async function ingestReports(
   const unpairedMessages = messages.filter(({ imei }) => !pairedImeis.has(imei));
   const results = await getUnpairedResults(transaction, unpairedMessages);
 
-  const duplicateReports = new Set(duplicates.map(({ report }) => report));
   for (const message of messages) {
     // Any other type means more than its fix.
     if (message.type === 'pos' && duplicateReports.has(message)) {
@@ -45,6 +45,31 @@ export async function ingestReports(
     }
   }
   return results;
+}
+
+async function evaluateDevices(
+  transaction: Transaction,
+  deviceRows: DeviceRow[],
+  messagesByImei: Map<string, GatewayMessage[]>,
+  receivedAt: Date,
+): Promise<DeviceEvaluation[]> {
+  const devices = await addZonesAndRules(transaction, deviceRows);
+  return devices.map((device) =>
+    evaluateReports(device, messagesByImei.get(device.imei) ?? [], receivedAt),
+  );
+}
+
+async function storeFixes(
+  transaction: Transaction,
+  devices: DeviceRow[],
+  messagesByImei: Map<string, GatewayMessage[]>,
+): Promise<{ duplicateReports: Set<DeviceReport> }> {
+  const entries = devices.flatMap((device) => {
+    const fixesByReport = resolveFixes(device, messagesByImei.get(device.imei) ?? []);
+    return [...fixesByReport].map(([report, fix]) => ({ deviceKey: device.key, fix, report }));
+  });
+  const { duplicates } = await insertFixes(transaction, entries);
+  return { duplicateReports: new Set(duplicates.map(({ report }) => report)) };
 }
 
 async function getUnpairedResults(

@@ -37,8 +37,7 @@ const unixTimeSchema = acceptNumericText(z.number()).transform((time) =>
   time < MIN_UNIX_TIME_IN_MS ? time * SECOND_MS : time,
 );
 
-/** Parses each field of a gateway message, in every spelling that has only one meaning. */
-export const messageFieldsSchema = z.object({
+const fieldSchemas = {
   imei: dropInvalid(z.preprocess(restoreImeiText, imeiSchema)),
   type: dropInvalid(z.preprocess(normalizeKeyword, z.enum(MESSAGE_TYPES))),
   at: dropInvalid(z.union([isoTimeSchema, unixTimeSchema]).pipe(z.coerce.date())),
@@ -50,7 +49,10 @@ export const messageFieldsSchema = z.object({
   // Rounding down keeps 19.6 below the threshold of 20.
   bat: dropInvalid(acceptNumericText(z.number().min(0).max(100)).transform(Math.floor)),
   configVersion: dropInvalid(acceptNumericText(z.int32().nonnegative())),
-});
+};
+
+/** Parses each field of a gateway message, in every spelling that has only one meaning. */
+export const messageFieldsSchema = z.compile(z.object(fieldSchemas));
 export type MessageFields = z.infer<typeof messageFieldsSchema>;
 
 function dropInvalid<Output>(schema: z.ZodType<Output>): z.ZodType<Output | undefined> {

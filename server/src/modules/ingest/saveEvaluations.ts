@@ -20,9 +20,11 @@ export async function saveEvaluations(
     device.rules.filter((rule, index) => rule !== previousDevice.rules[index]),
   );
 
-  await saveDeviceStates(transaction, devices);
-  await saveZoneStates(transaction, changedZones);
-  await saveRuleStates(transaction, changedRules);
+  await Promise.all([
+    saveDeviceStates(transaction, devices),
+    saveZoneStates(transaction, changedZones),
+    saveRuleStates(transaction, changedRules),
+  ]);
   await raiseAlerts(transaction, evaluations, now);
 }
 
@@ -31,11 +33,12 @@ async function raiseAlerts(
   evaluations: DeviceEvaluation[],
   now: Date,
 ): Promise<void> {
-  const alerting = evaluations.filter(({ causes }) => causes.length > 0);
-  const deviceKeys = alerting.map(({ device }) => device.key);
+  const deviceKeys = evaluations
+    .filter(({ causes }) => causes.some(({ fix }) => fix === null))
+    .map(({ device }) => device.key);
   const latestFixes = await loadLatestFixes(transaction, deviceKeys);
 
-  const changes = alerting.flatMap(({ device, causes }) =>
+  const changes = evaluations.flatMap(({ device, causes }) =>
     causes.map((cause): AlertChange => {
       const fix = cause.fix ?? latestFixes.get(device.key) ?? null;
       return { alert: buildAlert(device, { ...cause, fix }, now), pushKind: 'alert' };

@@ -3,7 +3,8 @@ import type { Transaction } from '../../db/database';
 import type { deviceStates } from '../../db/schema';
 import type { TrackedDevice, TrackedRule, TrackedZone } from '../../rules/types';
 
-type DeviceStateRow = Record<keyof typeof deviceStates.$inferSelect, number | boolean | null>;
+type UpdatedColumn = Exclude<keyof typeof deviceStates.$inferSelect, 'unpairedAt'>;
+type DeviceStateRow = Record<UpdatedColumn, number | boolean | null>;
 
 // Each UPDATE repeats its keys as $2. The planner assumes 100 rows for json_to_recordset, and
 // would otherwise scan a medium-sized table instead of using its primary key.

@@ -16,7 +16,8 @@ export function startOutboxListener(
   let client: pg.Client | undefined;
 
   async function openConnection(): Promise<pg.Client> {
-    const newClient = new pg.Client(emergencyDatabase.$client.options);
+    // In pipeline mode, `end` would wait for the unanswered query of a dead connection.
+    const newClient = new pg.Client({ ...emergencyDatabase.$client.options, pipeline: false });
     newClient.on('notification', onEnqueue);
     newClient.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection lost'));
     await newClient.connect();
