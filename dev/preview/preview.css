@@ -29,5 +29,5 @@ textarea {
 /* On a phone, the keyboard-aware scroll view keeps the error under a focused field in view. */
 input,
 textarea {
-  scroll-margin-bottom: 56px;
+  scroll-margin-bottom: 80px;
 }

@@ -13,8 +13,8 @@ import { useFormFooter } from '../hooks/useFormFooter';
 import { useLayoutHeight } from '../hooks/useLayoutHeight';
 import { spacing } from '../styles/layout';
 
-/** Room under the caret for the rest of the field and its error. */
-const FIELD_CLEARANCE = 56;
+/** Room under the caret for the rest of the field and an error of three lines. */
+const FIELD_CLEARANCE = 80;
 
 interface FormScreenProps extends PropsWithChildren, ScreenHeaderProps, FormStatusProps {
   /** The submit button and any other action. They stay above the keyboard. */
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    // Lets the last field scroll far enough up for an error that has yet to appear.
+    paddingBottom: FIELD_CLEARANCE,
   },
 });

@@ -12,11 +12,17 @@ import { FormStatus } from '../../components/FormStatus';
 import { showSuccessToast } from '../../components/toast';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useDial } from '../../hooks/useDial';
-import { isActiveEmergency, useAcknowledgeAlert, useOtherEmergencies } from '../../queries/alerts';
+import { isActiveEmergency, useOtherEmergencies } from '../../queries/alerts';
+import type { Mutation } from '../../queries/queryClient';
 
-export function AlertActions({ alert }: { alert: Alert }): ReactElement {
+interface AlertActionsProps {
+  alert: Alert;
+  acknowledgement: Mutation<Alert>;
+}
+
+export function AlertActions({ alert, acknowledgement }: AlertActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useAcknowledgeAlert(alert);
+  const { mutate, isPending, error } = acknowledgement;
   const hasOtherEmergency = useOtherEmergencies(alert.id).length > 0;
 
   function confirmAcknowledgement(): void {

@@ -16,7 +16,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ConnectionBanner } from '../../components/StatusBanners';
 import { useAppNavigation } from '../../navigation/routes';
-import { useOtherEmergencies } from '../../queries/alerts';
+import { useAcknowledgeAlert, useOtherEmergencies } from '../../queries/alerts';
 import { spacing } from '../../styles/layout';
 import { useColors } from '../../styles/useColors';
 
@@ -38,6 +38,10 @@ export function EmergencyView({ alert, dataUpdatedAt }: EmergencyViewProps): Rea
   const pageFill = { backgroundColor: useColors().background };
   const [isNameHidden, setIsNameHidden] = useState(false);
   const isPending = alert.state === 'pending';
+  const acknowledgement = useAcknowledgeAlert(alert);
+  // After a failed acknowledgement the footer also reports the connection, and the two notices
+  // together would push the position out of view.
+  const hasRoomForBanner = !acknowledgement.isError;
   const scrollViewRef = useRef<ScrollView>(null);
   const newestOtherAlertId = useOtherEmergencies(alert.id)[0]?.id;
 
@@ -78,7 +82,7 @@ export function EmergencyView({ alert, dataUpdatedAt }: EmergencyViewProps): Rea
           ) : (
             <OpenEmergencyHeadline alert={alert} />
           )}
-          <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />
+          {hasRoomForBanner && <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />}
         </View>
         <View style={[styles.fill, pageFill]}>
           <View style={styles.facts}>
@@ -88,7 +92,7 @@ export function EmergencyView({ alert, dataUpdatedAt }: EmergencyViewProps): Rea
       </ScrollView>
 
       <ScreenFooter>
-        <AlertActions alert={alert} />
+        <AlertActions alert={alert} acknowledgement={acknowledgement} />
       </ScreenFooter>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StatusBanners } from '../../components/StatusBanners';
 import { WearerAvatar } from '../../components/WearerAvatar';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
+import { useAcknowledgeAlert } from '../../queries/alerts';
 
 interface StandardViewProps {
   alert: Alert;
@@ -23,6 +24,7 @@ interface StandardViewProps {
 export function StandardView({ alert, alertQuery }: StandardViewProps): ReactElement {
   const { t } = useTranslation();
   const device = useCurrentDevice();
+  const acknowledgement = useAcknowledgeAlert(alert);
 
   return (
     <Screen>
@@ -38,7 +40,7 @@ export function StandardView({ alert, alertQuery }: StandardViewProps): ReactEle
         <AlertFacts alert={alert} />
       </ScreenScrollView>
       <ScreenFooter>
-        <AlertActions alert={alert} />
+        <AlertActions alert={alert} acknowledgement={acknowledgement} />
       </ScreenFooter>
     </Screen>
   );

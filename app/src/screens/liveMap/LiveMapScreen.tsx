@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen';
 import { StatusBanners } from '../../components/StatusBanners';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDeviceEmergencies } from '../../queries/alerts';
@@ -24,6 +25,7 @@ export function LiveMapScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const device = useCurrentDevice();
   const dataUpdatedAt = useDeviceUpdatedAt(device.id);
   const emergencies = useDeviceEmergencies(device.id);
@@ -34,8 +36,8 @@ export function LiveMapScreen(): ReactElement {
   const [overlayHeight, onOverlayLayout] = useLayoutHeight();
   const [statusHeight, onStatusLayout] = useLayoutHeight();
   const { collapsedHeight, expandedHeight, padding } = useMemo(
-    () => getLiveMapLayout({ mapHeight, overlayHeight, statusHeight }),
-    [mapHeight, overlayHeight, statusHeight],
+    () => getLiveMapLayout({ mapHeight, overlayHeight, statusHeight, isSmallScreen }),
+    [mapHeight, overlayHeight, statusHeight, isSmallScreen],
   );
 
   return (
@@ -55,7 +57,10 @@ export function LiveMapScreen(): ReactElement {
           />
         )}
 
-        <View onLayout={onOverlayLayout} style={[styles.overlay, { paddingTop: insets.top }]}>
+        <View
+          onLayout={onOverlayLayout}
+          style={[styles.overlay, isSmallScreen && styles.reversed, { paddingTop: insets.top }]}
+        >
           <View style={styles.buttons}>
             <IconButton
               isFloating
@@ -93,6 +98,7 @@ export function LiveMapScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { pointerEvents: 'box-none' },
+  reversed: { flexDirection: 'column-reverse' },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'space-between',

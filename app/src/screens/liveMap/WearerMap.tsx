@@ -19,7 +19,7 @@ import { useServices } from '../../services/appServices';
 import type { MapCamera } from '../../services/map';
 import { radii, shadows, sizes, spacing } from '../../styles/layout';
 
-const SMALL_SCREEN_CAMERA_RADIUS_M = 110;
+const SMALL_SCREEN_CAMERA_RADIUS_M = 220;
 
 interface WearerMapProps {
   fix: Fix;
