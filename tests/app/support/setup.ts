@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // axios looks for XMLHttpRequest when it is imported.
@@ -6,6 +7,14 @@ import '../native/mapMocks';
 
 // The first render of a test file loads the whole app.
 configure({ asyncUtilTimeout: 20_000 });
+
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  // The cache's throttled write cannot be cancelled, and would keep Jest's worker from exiting.
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
