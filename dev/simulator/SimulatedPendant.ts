@@ -67,7 +67,7 @@ export class SimulatedPendant {
     this.positionIntervalMin ??= pairing.positionIntervalMin;
     const { lastFix } = pairing;
     if (lastFix && (!this.lastFixAt || lastFix.at > this.lastFixAt)) {
-      this.wearer.placeAt(lastFix);
+      this.wearer.setPosition(lastFix);
       this.lastFixAt = lastFix.at;
     }
   }
@@ -117,7 +117,7 @@ export class SimulatedPendant {
   }
 
   private resetForNextWearer(): void {
-    this.wearer.placeAt(this.profile.home);
+    this.wearer.setPosition(this.profile.home);
     this.lastFixAt = null;
     this.isSilent = false;
   }

@@ -38,7 +38,7 @@ export class Simulator {
     const { gateway, clock } = this.options;
     return this.enqueueTask(async () => {
       const configs = await gateway.listUnconfirmedConfigs();
-      await this.adoptPairings();
+      await this.syncPairings();
       const now = clock.now();
       const messages = this.pendants.flatMap((pendant) => {
         const config = configs.find(({ imei }) => imei === pendant.profile.imei);
@@ -53,12 +53,12 @@ export class Simulator {
     return this.enqueueTask(async () => {
       const pendant = this.pendants.find(({ profile }) => profile.imei === imei);
       if (!pendant) throw new Error(`No simulated pendant has imei ${imei}`);
-      await this.adoptPairings();
+      await this.syncPairings();
       await gateway.sendMessages(pendant.performAction(action, clock.now()));
     });
   }
 
-  private async adoptPairings(): Promise<void> {
+  private async syncPairings(): Promise<void> {
     const pairings = await this.options.listPairings();
     for (const pendant of this.pendants) {
       pendant.syncPairing(pairings.find(({ imei }) => imei === pendant.profile.imei));

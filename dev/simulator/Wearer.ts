@@ -47,8 +47,8 @@ export class Wearer {
     );
   }
 
-  /** Ends any walk. A wearer who is placed too far away to walk home gets a new home there. */
-  placeAt({ lat, lng }: Coordinates): void {
+  /** Ends any walk. A position more than MAX_WALK_DISTANCE_M from `home` becomes the new `home`. */
+  setPosition({ lat, lng }: Coordinates): void {
     this.position = { lat, lng };
     this.walk = null;
     this.waypoints = [];
