@@ -2,13 +2,11 @@ import { getDistanceM, MINUTE_MS } from '@nearwell/shared';
 
 import { createStay, createTrip, getDurationMs } from './periods';
 import type { Stay, TimeRange, Trip } from './periods';
-import { getCenter, getLastPoint, isBeyondDrift, splitIntoRuns } from './track';
-import type { Run, TrackPoint } from './track';
+import { getCenter, getLastPoint, INDOOR_DRIFT_M, isBeyondDrift, splitIntoRuns } from './track';
+import type { Position, Run, TrackPoint } from './track';
 
 const MIN_STAY_MS = 10 * MINUTE_MS;
 const MIN_CLUSTER_RADIUS_M = 50;
-/** About one fix in three lies outside its accuracy radius, but few lie outside twice that. */
-const ACCURACY_FACTOR = 2;
 /** Only its first fixes locate a cluster, so that it cannot follow a slow walker. */
 const ANCHOR_POINT_COUNT = 5;
 /** Fixes that report no movement can wander this far and back without being a trip. */
@@ -16,11 +14,14 @@ const MAX_STATIONARY_DRIFT_M = 250;
 
 /** Groups consecutive points that are in the same place, as far as their accuracy can tell. */
 export function findClusters(run: Run): Run[] {
-  return splitIntoRuns(run, (point, cluster) => {
-    const anchor = getCenter(cluster.slice(0, ANCHOR_POINT_COUNT));
-    const errorM = ACCURACY_FACTOR * Math.max(anchor.accuracyM, point.accuracyM);
-    return getDistanceM(anchor, point) <= Math.max(MIN_CLUSTER_RADIUS_M, errorM);
-  });
+  return splitIntoRuns(run, (point, cluster) =>
+    isInCluster(getCenter(cluster.slice(0, ANCHOR_POINT_COUNT)), point),
+  );
+}
+
+function isInCluster(center: Position, point: Position): boolean {
+  const errorM = center.accuracyM + point.accuracyM;
+  return getDistanceM(center, point) <= Math.max(MIN_CLUSTER_RADIUS_M, errorM);
 }
 
 /** Divides an uninterrupted run of accurate fixes into stays and trips, in no particular order. */
@@ -42,11 +43,23 @@ export function segmentRun(run: Run): (Stay | Trip)[] {
 /** Returns whether `path` ends in another place, or goes somewhere before it returns. */
 function isTrip(path: Run): boolean {
   const [origin] = path;
-  if (isBeyondDrift(origin, getLastPoint(path))) return true;
-  return path.some((point) =>
-    point.moving === false
-      ? getDistanceM(origin, point) > MAX_STATIONARY_DRIFT_M
-      : isBeyondDrift(origin, point),
+  if (isRelocation(path)) return true;
+  return path
+    .filter((point) => isBeyondDrift(origin, point))
+    .some(
+      (point) => point.moving !== false || getDistanceM(origin, point) > MAX_STATIONARY_DRIFT_M,
+    );
+}
+
+/** Reported movement confirms a change of position that the accuracy alone leaves in doubt. */
+function isRelocation(path: Run): boolean {
+  const [origin] = path;
+  const destination = getLastPoint(path);
+  if (isBeyondDrift(origin, destination)) return true;
+  return (
+    getDistanceM(origin, destination) > INDOOR_DRIFT_M &&
+    path.some(({ moving }) => moving) &&
+    path.some((point) => !isInCluster(origin, point))
   );
 }
 
@@ -65,7 +78,7 @@ function listRunsBetween(run: Run, ranges: readonly TimeRange[]): Run[] {
 function snapEndsToStays([first, ...rest]: Run, stays: readonly Stay[]): Run {
   function snapPoint(point: TrackPoint): TrackPoint {
     const stay = stays.find(({ startMs, endMs }) => point.atMs === startMs || point.atMs === endMs);
-    return { ...point, ...stay?.position };
+    return stay ? { ...point, lat: stay.position.lat, lng: stay.position.lng } : point;
   }
   return [snapPoint(first), ...rest.map(snapPoint)];
 }

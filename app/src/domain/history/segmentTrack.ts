@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@nearwell/shared';
+import { getDistanceM, MINUTE_MS } from '@nearwell/shared';
 
 import { createGap, createStay } from './periods';
 import type { Period, Stay } from './periods';
@@ -7,6 +7,7 @@ import { findClusters, segmentRun } from './segmentRun';
 import {
   getLastPoint,
   getMedian,
+  INDOOR_DRIFT_M,
   isApproximate,
   isBeyondDrift,
   listPairs,
@@ -96,7 +97,9 @@ function joinInterruptedStays(periods: readonly Period[]): Period[] {
     const isContinuation =
       earlier?.kind === 'stay' &&
       isAccurateStay(period) &&
-      [...joined.slice(earlierIndex), period].every((later) => isInSamePlace(earlier, later));
+      [...joined.slice(earlierIndex), period].every((later) =>
+        isConsistentWithStay(earlier, later),
+      );
 
     if (isContinuation) {
       joined.length = earlierIndex;
@@ -112,6 +115,9 @@ function isAccurateStay(period: Period): boolean {
   return period.kind === 'stay' && !isApproximate(period.position);
 }
 
-function isInSamePlace(stay: Stay, period: Period): boolean {
-  return period.kind === 'stay' && !isBeyondDrift(stay.position, period.position);
+/** Is stricter than `isBeyondDrift`, because a joined stay can hide hours spent elsewhere. */
+function isConsistentWithStay(stay: Stay, period: Period): boolean {
+  if (period.kind !== 'stay') return false;
+  const accuracyM = Math.max(stay.position.accuracyM, period.position.accuracyM);
+  return getDistanceM(stay.position, period.position) <= INDOOR_DRIFT_M + accuracyM;
 }

@@ -1,8 +1,10 @@
 import { APPROXIMATE_ACCURACY_M, getDistanceM } from '@nearwell/shared';
 import type { Coordinates, Fix } from '@nearwell/shared';
 
-/** Indoor fixes wander this much further than the accuracy that they report. */
-const MAX_DRIFT_M = 100;
+/** Indoor fixes wander this far, however good the accuracy that they report. */
+export const INDOOR_DRIFT_M = 100;
+/** One fix in a hundred lies outside twice its accuracy radius, which is several fixes a day. */
+const ACCURACY_FACTOR = 3;
 
 export interface Position extends Coordinates {
   accuracyM: number;
@@ -34,7 +36,7 @@ export function isApproximate({ accuracyM }: Position): boolean {
 /** Returns whether `position` is too far from `origin` for measurement error to explain it. */
 export function isBeyondDrift(origin: Position, position: Position): boolean {
   const accuracyM = Math.max(origin.accuracyM, position.accuracyM);
-  return getDistanceM(origin, position) > MAX_DRIFT_M + accuracyM;
+  return getDistanceM(origin, position) > Math.max(INDOOR_DRIFT_M, ACCURACY_FACTOR * accuracyM);
 }
 
 export function getLastPoint(run: Run): TrackPoint {
