@@ -1,6 +1,6 @@
 import { getDistanceM, MINUTE_MS } from '@nearwell/shared';
 
-import { getCenter, getLastPoint } from './track';
+import { getCenter, getLastPoint, isBeyondDrift } from './track';
 import type { Position, Run } from './track';
 
 /** A shorter step is jitter, as while the wearer rests on a bench. */
@@ -63,6 +63,13 @@ export function sumTrips(periods: readonly Period[]): { distanceM: number; durat
     distanceM: trips.reduce((sumM, trip) => sumM + trip.distanceM, 0),
     durationMin: trips.reduce((sumMin, trip) => sumMin + getDurationMin(trip), 0),
   };
+}
+
+/** Returns whether any stay is beyond drift of the first, with or without a trip between them. */
+export function hasDistantStays(periods: readonly Period[]): boolean {
+  const [first, ...laterStays] = periods.filter((period) => period.kind === 'stay');
+  if (!first) return false;
+  return laterStays.some(({ position }) => isBeyondDrift(first.position, position));
 }
 
 function getTimeRange(run: Run): TimeRange {

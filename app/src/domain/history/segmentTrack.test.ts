@@ -1,7 +1,7 @@
 import { getDestination } from '@nearwell/shared';
 import { describe, expect, it } from 'vitest';
 
-import { sumTrips } from './periods';
+import { hasDistantStays, sumTrips } from './periods';
 import { segmentTrack } from './segmentTrack';
 import { buildTrack, changePoints, getPointFromHome, getTimeAtMinute, HOME } from './testFactories';
 import type { TrackPoint } from './track';
@@ -223,5 +223,72 @@ describe('coarse fixes', () => {
     );
 
     expect(listKinds(points)).toEqual(['stay', 'stay', 'stay']);
+  });
+});
+
+describe('a short run of coarse fixes', () => {
+  const distantFix = { ...getPointFromHome(4000), accuracyM: 150 };
+  const coarseDrive = { durationMin: 9, to: getPointFromHome(4000), accuracyM: 300 };
+  const roundTrip = [STAY, coarseDrive, { ...coarseDrive, to: HOME }, STAY];
+
+  it('is an approximate stay when two consecutive fixes are 4 km away', () => {
+    const points = changePoints(buildTrack([STAY, STAY], 15), { 60: distantFix, 75: distantFix });
+
+    expect(segmentTrack(points).periods).toMatchObject([
+      { kind: 'stay', endMs: getTimeAtMinute(45) },
+      { kind: 'stay', position: distantFix },
+      { kind: 'stay', startMs: getTimeAtMinute(90) },
+    ]);
+  });
+
+  it('is ignored when a single fix is 4 km away', () => {
+    const points = changePoints(buildTrack([STAY, STAY], 15), { 60: distantFix });
+
+    expect(listKinds(points)).toEqual(['stay']);
+  });
+
+  it('is ignored when its accuracy explains the distance', () => {
+    const cellFix = { ...distantFix, accuracyM: 2000 };
+    const points = changePoints(buildTrack([STAY, STAY], 15), { 60: cellFix, 75: cellFix });
+
+    expect(listKinds(points)).toEqual(['stay']);
+  });
+
+  it('ends a stay when it is a round trip of 18 minutes', () => {
+    const { periods } = segmentTrack(buildTrack(roundTrip));
+
+    expect(periods[0]).toMatchObject({ kind: 'stay', endMs: getTimeAtMinute(60) });
+  });
+
+  it('adds no distance when it is a round trip', () => {
+    expect(measureDistanceM(buildTrack(roundTrip))).toBe(0);
+  });
+
+  it('does not split a trip when it lies on the way', () => {
+    const drive = { durationMin: 9, to: getPointFromHome(8000) };
+
+    expect(listKinds(buildTrack([STAY, coarseDrive, drive, STAY]))).toEqual([
+      'stay',
+      'trip',
+      'stay',
+    ]);
+  });
+
+  it('is the last stay when the track ends 4 km away', () => {
+    const points = changePoints(buildTrack([STAY]), { 59: distantFix, 60: distantFix });
+
+    expect(segmentTrack(points).periods.at(-1)).toMatchObject({ position: distantFix });
+  });
+});
+
+describe('hasDistantStays', () => {
+  it.each([
+    [1200, true],
+    [80, false],
+  ])('for stays %i m apart around a gap is %s', (distanceM, expected) => {
+    const silentWalk = { ...WALK, to: getPointFromHome(distanceM), isSilent: true };
+    const { periods } = segmentTrack(buildTrack([STAY, silentWalk, STAY]));
+
+    expect(hasDistantStays(periods)).toBe(expected);
   });
 });

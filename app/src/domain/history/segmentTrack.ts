@@ -3,14 +3,15 @@ import { getDistanceM, MINUTE_MS } from '@nearwell/shared';
 import { createGap, createStay } from './periods';
 import type { Period, Stay } from './periods';
 import { removeOutliers } from './removeOutliers';
+import { removeRedundantCoarsePoints } from './removeRedundantCoarsePoints';
 import { findClusters, segmentRun } from './segmentRun';
 import {
   getLastPoint,
   getMedian,
   INDOOR_DRIFT_M,
   isApproximate,
-  isBeyondDrift,
   listPairs,
+  splitByAccuracy,
   splitIntoRuns,
 } from './track';
 import type { Run, TrackPoint } from './track';
@@ -30,22 +31,15 @@ interface Segmentation {
 /** Divides `points`, oldest first, into stays, trips and the gaps between them. */
 export function segmentTrack(points: readonly TrackPoint[]): Segmentation {
   const gapThresholdMs = getGapThresholdMs(points);
-  const coarsePoints = points.filter(isApproximate);
-  const accuratePoints = splitAtGaps(points, gapThresholdMs).flatMap((run) =>
-    removeOutliers(run.filter((point) => !isApproximate(point))),
-  );
-  const accurateRuns = splitAtGaps(accuratePoints, gapThresholdMs);
-  const approximateStays = listCoarseStretches(coarsePoints, accurateRuns, gapThresholdMs)
-    .flatMap((stretch) => splitAtGaps(stretch, gapThresholdMs))
-    .flatMap(findClusters)
-    .map(createStay);
-
-  const periods = [...accurateRuns.flatMap(segmentRun), ...approximateStays].sort(
-    (a, b) => a.startMs - b.startMs,
-  );
+  const plausiblePoints = splitAtGaps(points, gapThresholdMs).flatMap(removeAccurateOutliers);
+  const significantPoints = removeRedundantCoarsePoints(plausiblePoints, gapThresholdMs);
+  const periods = splitAtGaps(significantPoints, gapThresholdMs)
+    .flatMap(splitByAccuracy)
+    .flatMap((run) => (isApproximate(run[0]) ? findClusters(run).map(createStay) : segmentRun(run)))
+    .sort((a, b) => a.startMs - b.startMs);
   return {
     periods: joinInterruptedStays(insertGaps(periods, gapThresholdMs)),
-    outlierCount: points.length - coarsePoints.length - accuratePoints.length,
+    outlierCount: points.length - plausiblePoints.length,
     gapThresholdMs,
   };
 }
@@ -61,23 +55,9 @@ function splitAtGaps(points: readonly TrackPoint[], gapThresholdMs: number): Run
   return splitIntoRuns(points, ({ atMs }, run) => atMs - getLastPoint(run).atMs <= gapThresholdMs);
 }
 
-/** Returns the coarse fixes of each long time without an accurate fix. The others add nothing. */
-function listCoarseStretches(
-  coarsePoints: TrackPoint[],
-  accurateRuns: readonly Run[],
-  gapThresholdMs: number,
-): TrackPoint[][] {
-  const first = coarsePoints[0];
-  const last = coarsePoints.at(-1);
-  if (!first || !last) return [];
-  if (accurateRuns.length === 0) return [coarsePoints];
-
-  const startTimesMs = [first, ...accurateRuns.map(getLastPoint)].map(({ atMs }) => atMs);
-  return startTimesMs.flatMap((startMs, index) => {
-    const endMs = (accurateRuns[index]?.[0] ?? last).atMs;
-    if (endMs - startMs <= gapThresholdMs) return [];
-    return [coarsePoints.filter(({ atMs }) => atMs >= startMs && atMs <= endMs)];
-  });
+function removeAccurateOutliers(run: Run): TrackPoint[] {
+  const acceptedPoints = new Set(removeOutliers(run.filter((point) => !isApproximate(point))));
+  return run.filter((point) => isApproximate(point) || acceptedPoints.has(point));
 }
 
 function insertGaps(periods: readonly Period[], gapThresholdMs: number): Period[] {

@@ -57,6 +57,11 @@ export function splitIntoRuns(
   return runs;
 }
 
+/** Splits `points` into alternating runs of accurate and coarse fixes. */
+export function splitByAccuracy(points: readonly TrackPoint[]): Run[] {
+  return splitIntoRuns(points, (point, [first]) => isApproximate(point) === isApproximate(first));
+}
+
 /** Uses medians, which neither a stray fix nor the antimeridian distorts. */
 export function getCenter(positions: readonly Position[]): Position {
   return {

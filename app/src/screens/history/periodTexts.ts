@@ -10,7 +10,7 @@ import type { PositionDescription, Zone } from '@nearwell/shared';
 import { t } from 'i18next';
 
 import type { Moment } from '../../domain/history/moments';
-import { getDurationMin, sumTrips } from '../../domain/history/periods';
+import { getDurationMin, hasDistantStays, sumTrips } from '../../domain/history/periods';
 import type { Period, Stay } from '../../domain/history/periods';
 import { isApproximate } from '../../domain/history/track';
 import { formatTime } from '../../localization/formatTime';
@@ -24,7 +24,9 @@ export function formatTotals(periods: readonly Period[]): string {
     return t('history.routeUnknown');
   }
   const { distanceM, durationMin } = sumTrips(periods);
-  if (distanceM === 0) return t('history.noTrips');
+  if (distanceM === 0) {
+    return hasDistantStays(periods) ? t('history.routeUnknown') : t('history.noTrips');
+  }
   return t('history.totals', {
     distance: formatDistance(distanceM, getLocale()),
     duration: formatDuration(Math.max(1, durationMin)),
