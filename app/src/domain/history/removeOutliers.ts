@@ -8,7 +8,8 @@ const DETOUR_LENGTHS = [1, 2, 3];
 /** A jump is this many times longer than the steps around it. */
 const MIN_JUMP_RATIO = 3;
 const MIN_OUTING_MS = 5 * MINUTE_MS;
-const MAX_WALKING_SPEED_MPS = 1.5;
+/** Speeds are averages over the straight line between two fixes, stops included. */
+const MAX_WALKING_SPEED_MPS = 0.8;
 const MAX_DRIVING_SPEED_MPS = 15;
 
 /** Fixes under test, between the fixes that surround them. */
@@ -66,14 +67,14 @@ function isPlausibleOuting({ before, points, after }: Detour): boolean {
   if (after.atMs - before.atMs < MIN_OUTING_MS) return false;
 
   const speedMps = Math.max(...listPairs([before, ...points, after]).map(getSpeedMps));
-  const isWalkable = speedMps <= MAX_WALKING_SPEED_MPS;
-  if (points.length === 1) return isWalkable && points.every(({ moving }) => moving);
+  if (speedMps <= MAX_WALKING_SPEED_MPS) return true;
+  if (speedMps > MAX_DRIVING_SPEED_MPS) return false;
 
-  const doFixesAgree = listPairs(points).every(
+  const doFixesAgree = listPairs(points).some(
     ([from, to]) =>
       getDistanceM(from, to) < Math.max(getDistanceM(before, from), getDistanceM(before, to)),
   );
-  return isWalkable || (doFixesAgree && speedMps <= MAX_DRIVING_SPEED_MPS);
+  return doFixesAgree || points.some(({ moving }) => moving !== false);
 }
 
 function getSpeedMps([from, to]: [TrackPoint, TrackPoint]): number {

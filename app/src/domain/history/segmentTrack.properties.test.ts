@@ -36,12 +36,19 @@ function generateNoise(errorRangeM: fc.IntegerConstraints, accuracyRangeM: fc.In
 
 const outdoorNoise = generateNoise({ min: 0, max: 12 }, { min: 6, max: 15 });
 const indoorDrift = generateNoise({ min: 0, max: 55 }, { min: 15, max: 60 });
-const faults = fc.oneof(
-  generateNoise({ min: 0, max: 3000 }, { min: 500, max: 2500 }),
-  generateNoise({ min: 1500, max: 500_000 }, { min: 5, max: 60 }),
-  // Within walking reach, a fix that also reports movement is an outing.
-  generateNoise({ min: 400, max: 1500 }, { min: 5, max: 60 }).filter(({ moving }) => !moving),
-);
+
+/** Leaves out the fixes that the wearer could reach in `intervalMin`, which read as outings. */
+function generateFaults(intervalMin: number) {
+  const beyondWalkingReachM = { min: Math.max(400, 60 * intervalMin), max: 15_000 };
+  const beyondDrivingReachM = { min: 1000 * intervalMin, max: 500_000 };
+  return fc.oneof(
+    generateNoise({ min: 0, max: 3000 }, { min: 500, max: 2500 }),
+    generateNoise(beyondDrivingReachM, { min: 5, max: 60 }),
+    generateNoise(beyondWalkingReachM, { min: 5, max: 60 }).filter(
+      ({ moving }) => moving === false,
+    ),
+  );
+}
 
 function generateNoisyTrack(
   points: TrackPoint[],
@@ -60,6 +67,7 @@ function generateNoisyTrack(
 
 describe.each(POSITION_INTERVALS_MIN)('at an interval of %i min', (intervalMin) => {
   it('a day indoors with drift, outliers and coarse fixes is one stay', () => {
+    const faults = generateFaults(intervalMin);
     const tracks = generateNoisyTrack(buildTrack([{ durationMin: 1439 }], intervalMin), (index) =>
       index % FAULT_SPACING === 3 ? fc.oneof(indoorDrift, faults) : indoorDrift,
     );
