@@ -1,4 +1,4 @@
-import type { Rule, RuleInput } from '@nearwell/shared';
+import type { Rule, RuleInput, RuleUpdate } from '@nearwell/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient, QueryKey, UseQueryResult } from '@tanstack/react-query';
@@ -7,6 +7,7 @@ import { getDeviceKey, POLL_INTERVAL_MS } from './devices';
 import { removeFromList, storeInList } from './listCache';
 import type { Mutation } from './queryClient';
 import { createRule, deleteRule, listRules, updateRule } from '../api/endpoints/rules';
+import { hasLostAllZones } from '../domain/hasLostAllZones';
 
 /** Polls, because the server changes `outsideSince` and `firedAt` as the wearer moves. */
 export function useRules(deviceId: string): UseQueryResult<Rule[]> {
@@ -18,15 +19,17 @@ export function useRules(deviceId: string): UseQueryResult<Rule[]> {
   });
 }
 
-/** Creates a rule when `ruleId` is undefined. */
+/** Creates a rule when `editedRule` is undefined. */
 export function useSaveRule(
   deviceId: string,
-  ruleId: string | undefined,
+  editedRule: Rule | undefined,
 ): Mutation<Rule, RuleInput> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: RuleInput) =>
-      ruleId ? updateRule(deviceId, ruleId, input) : createRule(deviceId, input),
+      editedRule
+        ? updateRule(deviceId, editedRule.id, buildRuleUpdate(editedRule, input))
+        : createRule(deviceId, input),
     onSuccess: (rule) => storeInList(queryClient, getRulesKey(deviceId), rule),
     // The server refuses a zone that was deleted since the editor loaded it.
     onError: () =>
@@ -58,6 +61,14 @@ export function useDeleteRule(deviceId: string): Mutation<void, string> {
 
 export function invalidateRules(queryClient: QueryClient, deviceId: string): void {
   void queryClient.invalidateQueries({ queryKey: getRulesKey(deviceId) });
+}
+
+/**
+ * The editors do not show `enabled`, so a save must not undo another caregiver's toggle. Only a rule
+ * that lost its zones is enabled, now that it has one again.
+ */
+function buildRuleUpdate(rule: Rule, input: RuleInput): RuleUpdate {
+  return { ...input, enabled: hasLostAllZones(rule) ? true : undefined };
 }
 
 function getRulesKey(deviceId: string): QueryKey {

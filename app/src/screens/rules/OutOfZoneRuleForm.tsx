@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { DurationField } from './DurationField';
 import type { RuleEditor } from './RuleEditorGate';
 import { RuleFormScreen } from './RuleFormScreen';
-import { hasLostAllZones } from './ruleStatus';
 import { ZoneChecklist } from './ZoneChecklist';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { formatRuleSentence, indexZoneNames } from '../../localization/formatRuleSentence';
@@ -65,11 +64,7 @@ function getDefaultValues(
   rule: OutOfZoneRule | undefined,
   zones: readonly Zone[],
 ): OutOfZoneRuleInput {
-  if (rule) {
-    const { type, minutes, zoneIds } = rule;
-    // A rule that lost its zones runs again once it is given one.
-    return { type, minutes, zoneIds, enabled: rule.enabled || hasLostAllZones(rule) };
-  }
+  if (rule) return rule;
   // The first zone that a family draws is usually the wearer's home.
   const zoneIds = zones.slice(0, 1).map(({ id }) => id);
   return { type: 'out_of_zone', minutes: DEFAULT_DURATION_MIN, zoneIds, enabled: true };

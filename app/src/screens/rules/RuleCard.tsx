@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getRuleStatus, hasLostAllZones } from './ruleStatus';
+import { getRuleStatus } from './ruleStatus';
 import { formatRuleStatus, RuleStatusChip } from './RuleStatusChip';
 import { useOpenRuleEditor } from './useOpenRuleEditor';
 import { ALERT_TYPE_APPEARANCES } from '../../components/alertAppearance';
@@ -14,6 +14,7 @@ import { RuleSentence } from '../../components/RuleSentence';
 import { showErrorToast } from '../../components/toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { Touchable } from '../../components/Touchable';
+import { hasLostAllZones } from '../../domain/hasLostAllZones';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ZoneNamesById } from '../../localization/formatRuleSentence';

@@ -7,7 +7,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { RuleEditor } from './RuleEditorGate';
-import { hasLostAllZones } from './ruleStatus';
 import { ALERT_TYPE_APPEARANCES } from '../../components/alertAppearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -19,6 +18,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { IconTile } from '../../components/IconTile';
 import { RuleSentence } from '../../components/RuleSentence';
 import { showSuccessToast } from '../../components/toast';
+import { hasLostAllZones } from '../../domain/hasLostAllZones';
 import { useAfterSuccess } from '../../hooks/useAfterSuccess';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -50,7 +50,7 @@ export function RuleFormScreen<Values extends FieldValues, Output extends RuleIn
   const navigation = useAppNavigation();
   const isSmallScreen = useIsSmallScreen();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const save = useSaveRule(useCurrentDevice().id, rule?.id);
+  const save = useSaveRule(useCurrentDevice().id, rule);
   const { submitForm, formError } = useFormSubmission(form, save);
   const { isDirty } = useFormState({ control: form.control });
 

@@ -1,5 +1,7 @@
 import type { Rule, Zone } from '@nearwell/shared';
 
+import { hasLostAllZones } from '../../domain/hasLostAllZones';
+
 export type RuleStatus =
   | { kind: 'noZones' | 'off' | 'paused' | 'positionUnknown' }
   | { kind: 'alerted' | 'away'; at: string }
@@ -9,10 +11,6 @@ export interface WearerState {
   isDeviceOnline: boolean;
   /** The zones that the wearer is known to be in now, smallest first. */
   occupiedZones: readonly Pick<Zone, 'id' | 'name'>[];
-}
-
-export function hasLostAllZones(rule: Rule): boolean {
-  return rule.type === 'out_of_zone' && rule.zoneIds.length === 0;
 }
 
 /** Returns null for a running inactivity rule, whose count only the server knows. */
