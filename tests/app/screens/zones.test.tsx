@@ -175,6 +175,14 @@ describe('Zone editor', () => {
     expect(await screen.findByRole('button', { name: /^Home, Here now,/ })).toBeOnTheScreen();
   });
 
+  it('does not offer "Use current position" for a cell position', async () => {
+    await sendLaterPosition(900, { src: 'cell', acc: 2000 });
+
+    await openEditor('Add zone');
+
+    expect(screen.queryByRole('button', { name: 'Use current position' })).toBeNull();
+  });
+
   it('shows a changed toggle in the list', async () => {
     await openEditor(/^Home,/);
 

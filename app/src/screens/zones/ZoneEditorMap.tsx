@@ -1,3 +1,4 @@
+import { APPROXIMATE_ACCURACY_M } from '@nearwell/shared';
 import type { Coordinates } from '@nearwell/shared';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -89,7 +90,8 @@ function WearerPositionButton({
   const { t } = useTranslation();
   const device = useCurrentDevice();
   const isLive = hasLivePosition(device, useServerNow());
-  if (!device.lastFix) return null;
+  // A zone around an approximate fix could miss the wearer's real position altogether.
+  if (!device.lastFix || device.lastFix.accuracyM > APPROXIMATE_ACCURACY_M) return null;
 
   const { lat, lng } = device.lastFix;
   const buttonProps = {
