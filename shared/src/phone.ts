@@ -18,6 +18,11 @@ export function normalizeSimNumber(text: string, region?: string): string | null
   return phoneNumber && E164_PATTERN.test(phoneNumber.number) ? phoneNumber.number : null;
 }
 
+/** Stricter than `normalizePhone`. Numbering plans change, so false is no reason to refuse `phone`. */
+export function matchesNumberingPlan(phone: string): boolean {
+  return parsePhoneNumberFromString(phone)?.isValid() ?? false;
+}
+
 /** Returns an E.164 number grouped for reading, such as "+34 600 00 00 01". */
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

@@ -5,6 +5,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
 import { getFieldErrorText } from '../localization/errorTexts';
+import { getPhoneHint } from '../localization/getPhoneHint';
 
 const EMAIL_KEYBOARD = {
   keyboardType: 'email-address',
@@ -40,6 +41,7 @@ export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   kind,
+  hint,
   ...textFieldProps
 }: FormFieldProps<Values, Output>): ReactElement {
   return (
@@ -55,6 +57,7 @@ export function FormField<Values extends FieldValues, Output>({
           value={field.value}
           onChangeText={field.onChange}
           onBlur={field.onBlur}
+          hint={kind === 'phone' ? (getPhoneHint(field.value) ?? hint) : hint}
           error={error && getFieldErrorText(error.message ?? '')}
         />
       )}

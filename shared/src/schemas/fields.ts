@@ -46,8 +46,8 @@ export const emergencyNotesSchema = z
 
 export const emailSchema = z
   .string()
-  .trim()
   .toLowerCase()
+  .overwrite(extractEmailAddress)
   .min(1, reportAs('required'))
   .max(EMAIL_MAX_LENGTH, reportAs('email_invalid'))
   .pipe(z.email(reportAs('email_invalid')));
@@ -121,4 +121,13 @@ function isIanaTimeZone(timeZone: string): boolean {
   }
   // Newer engines also accept a UTC offset such as "+01:00", which has no daylight saving rules.
   return /^[A-Za-z]/.test(timeZone);
+}
+
+/** Mail and contact apps copy an address as "Name <address>", as a link, or with direction marks. */
+function extractEmailAddress(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+    .replace(/^mailto:/, '');
 }

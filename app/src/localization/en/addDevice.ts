@@ -11,6 +11,8 @@ export const addDevice = {
     imei: 'Device ID',
     simNumber: 'SIM phone number',
     simNumberHint: 'The pendant’s own number, not yours.',
+    alreadyAdded: 'You already have this device',
+    alreadyAddedHint: 'Go back to find it in your list.',
   },
   wearer: {
     title: 'Who will wear it?',

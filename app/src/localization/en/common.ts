@@ -10,6 +10,10 @@ export const common = {
   list: '{{firstItems}} and {{lastItem}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  phoneHints: {
+    assumedCountry: 'Read as {{phone}}. For another country, start with +.',
+    unusual: '{{phone}} looks unusual. Check each digit.',
+  },
   openAlerts_one: '{{count}} open alert',
   openAlerts_other: '{{count}} open alerts',
   tabs: {

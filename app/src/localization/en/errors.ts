@@ -28,7 +28,7 @@ const api = {
 export const errors = {
   api,
   reconnectToSave: 'Reconnect to save',
-  connectionRestored: 'That did not go through. You are back online, so try again.',
+  connectionRestored: 'That may not have gone through. You are back online, so try again.',
   checkConnection: 'Check your connection, then try again.',
   insecure: 'Secure connection failed',
   unexpected: 'Something went wrong. Try again.',

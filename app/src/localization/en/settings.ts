@@ -35,6 +35,8 @@ export const settings = {
     lastNumberHint: 'You can change it. To remove it, add another first.',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'The device will no longer call this number in an emergency.',
+    stillAutoAnswered: '{{phone}} can still listen in',
+    stillAutoAnsweredHint: 'To stop that, remove it under Auto-answer.',
   },
   interval: {
     title: 'Position interval',

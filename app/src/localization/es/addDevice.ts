@@ -14,6 +14,8 @@ export const addDevice: Translation<typeof source> = {
     imei: 'ID del dispositivo',
     simNumber: 'Teléfono de la SIM',
     simNumberHint: 'El número del colgante, no el tuyo.',
+    alreadyAdded: 'Ya tienes este dispositivo',
+    alreadyAddedHint: 'Vuelve atrás para verlo en tu lista.',
   },
   wearer: {
     title: '¿Quién lo va a llevar?',

@@ -13,6 +13,10 @@ export const common: Translation<typeof source> = {
   list: '{{firstItems}} y {{lastItem}}',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
+  phoneHints: {
+    assumedCountry: 'Se usará {{phone}}. Para otro país, empieza por +.',
+    unusual: '{{phone}} parece incorrecto. Revisa cada dígito.',
+  },
   openAlerts_one: '{{count}} alerta abierta',
   openAlerts_other: '{{count}} alertas abiertas',
   tabs: {

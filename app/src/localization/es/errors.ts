@@ -31,7 +31,7 @@ export const errors: Translation<typeof source> = {
     database_unavailable: 'Nearwell no responde ahora mismo. Prueba de nuevo en un momento.',
   },
   reconnectToSave: 'Conéctate para guardar',
-  connectionRestored: 'No se ha completado. Ya tienes conexión: prueba otra vez.',
+  connectionRestored: 'Puede que no se haya completado. Ya tienes conexión: prueba otra vez.',
   checkConnection: 'Revisa tu conexión a internet y prueba otra vez.',
   insecure: 'Ha fallado la conexión segura',
   unexpected: 'Algo ha fallado. Prueba otra vez.',

@@ -39,6 +39,8 @@ export const settings: Translation<typeof source> = {
     lastNumberHint: 'Puedes cambiarlo. Para quitarlo, añade antes otro.',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage: 'El dispositivo ya no llamará a este número en una emergencia.',
+    stillAutoAnswered: '{{phone}} aún puede llamar y escuchar',
+    stillAutoAnsweredHint: 'Para evitarlo, quítalo en Respuesta automática.',
   },
   interval: {
     title: 'Intervalo de posición',

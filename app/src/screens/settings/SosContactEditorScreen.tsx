@@ -9,6 +9,7 @@ import { CaregiverSuggestions } from './CaregiverSuggestions';
 import { removeEntry, upsertEntry } from './listEdits';
 import { rejectDuplicatePhone } from './rejectDuplicatePhone';
 import { SegmentedControl } from './SegmentedControl';
+import { useAutoAnswerWarning } from './useAutoAnswerWarning';
 import { SOS_LIST } from '../../api/endpoints/phoneLists';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -50,7 +51,12 @@ export function SosContactEditorScreen({
   const removal = useEditPhoneList(device.id, SOS_LIST);
   const isEdited = form.formState.isDirty || callIndex !== initialIndex;
   const isFinished = save.isSuccess || removal.isSuccess;
-  useAfterSuccess(isFinished, () => navigation.goBack());
+  const warnIfAutoAnswered = useAutoAnswerWarning();
+  useAfterSuccess(isFinished, () => {
+    const isStillListed = save.data?.some(({ phone }) => phone === contact?.phone);
+    if (contact && !isStillListed) warnIfAutoAnswered(contact.phone);
+    navigation.goBack();
+  });
 
   const submitForm = form.handleSubmit((values) =>
     save.mutate((entries) => upsertEntry(removeEntry(entries, contact?.phone), values, callIndex)),
