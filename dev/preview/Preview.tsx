@@ -1,4 +1,5 @@
 import { App } from '@nearwell/app/src/App';
+import { UnavailableMap } from '@nearwell/app/src/components/map/UnavailableMap';
 import type { AppServices } from '@nearwell/app/src/services/appServices';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -22,7 +23,7 @@ const pushOptions = {
 
 const services: AppServices = {
   apiUrl: parameters.api,
-  MapView: SvgMap,
+  MapView: parameters.map === 'unavailable' ? UnavailableMap : SvgMap,
   pushGateway:
     parameters.push === 'denied'
       ? new RefusingPushGateway(pushOptions)

@@ -15,6 +15,7 @@ const parametersSchema = z.object({
   insets: insetsSchema.prefault('0,0'),
   push: z.enum(['granted', 'requestable', 'denied']).default('granted'),
   doNotDisturb: z.literal('blocking').optional(),
+  map: z.literal('unavailable').optional(),
   photos: z.literal('denied').optional(),
   pinning: z.literal('failed').optional(),
 });

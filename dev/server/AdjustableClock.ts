@@ -1,16 +1,22 @@
 import type { Clock } from '@nearwell/server/services/clock';
 import { getElapsedMs } from '@nearwell/shared';
 
-/** Runs in real time from `startTime`, and can jump forward. */
+/** Runs in real time from `startTime` until it is paused, and can jump forward. */
 export class AdjustableClock implements Clock {
   private offsetMs: number;
+  private pausedAtMs: number | null = null;
 
   constructor(startTime = new Date()) {
     this.offsetMs = startTime.getTime() - Date.now();
   }
 
   now(): Date {
-    return new Date(Date.now() + this.offsetMs);
+    return new Date((this.pausedAtMs ?? Date.now()) + this.offsetMs);
+  }
+
+  /** Afterwards only `advance` and `advanceTo` change the time. */
+  pause(): void {
+    this.pausedAtMs ??= Date.now();
   }
 
   advance(durationMs: number): void {

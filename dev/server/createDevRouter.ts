@@ -42,6 +42,10 @@ export function createDevRouter(
     await workers.runDueWork();
     response.json({ now: clock.now() });
   });
+  router.post('/dev/clock/pause', requireLoopback, (_request, response) => {
+    clock.pause();
+    response.json({ now: clock.now() });
+  });
   router.use(['/gateway', '/health', '/metrics'], requireLoopback, (_request, _response, next) => {
     next('router');
   });

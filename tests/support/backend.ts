@@ -15,6 +15,12 @@ export interface TestBackend extends ReturnType<typeof createHttpClients> {
   getSentPushes: () => Promise<PushMessage[]>;
 }
 
+/** A dev server, whose clock runs in real time. */
+export interface DevBackend extends TestBackend {
+  /** Afterwards only `advanceClock` changes the server's time. */
+  pauseClock: () => Promise<unknown>;
+}
+
 export function createHttpClients(url: string) {
   function createClient(bearerToken: string) {
     return supertest.agent(url).auth(bearerToken, { type: 'bearer' });
@@ -28,7 +34,7 @@ export function createHttpClients(url: string) {
 }
 
 /** Controls the dev server at `url` through its dev routes. */
-export function connectToDevServer(url: string): TestBackend {
+export function connectToDevServer(url: string): DevBackend {
   const clients = createHttpClients(url);
 
   async function advanceClock(durationMs: number) {
@@ -47,6 +53,7 @@ export function connectToDevServer(url: string): TestBackend {
   return {
     ...clients,
     advanceClock,
+    pauseClock: () => clients.anonymous.post('/dev/clock/pause').expect(200),
     getNow: () => advanceClock(0),
     getSentEmails: () => getItems('/dev/emails'),
     getSentPushes: () => getItems('/dev/pushes'),

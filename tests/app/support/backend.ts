@@ -3,10 +3,10 @@ import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
 import { connectToDevServer } from '../../support/backend';
-import type { TestBackend } from '../../support/backend';
+import type { DevBackend } from '../../support/backend';
 
 /** The real server on a database of its own, running for the test file that imports this module. */
-export let backend: TestBackend;
+export let backend: DevBackend;
 
 let serverProcess: ChildProcess;
 

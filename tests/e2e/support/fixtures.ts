@@ -6,7 +6,7 @@ import { createTranslator } from './createTranslator';
 import type { Translate } from './createTranslator';
 import { Phone } from './Phone';
 import { connectToDevServer } from '../../support/backend';
-import type { TestBackend } from '../../support/backend';
+import type { DevBackend } from '../../support/backend';
 import { createFamily, DEFAULT_NAMES } from '../../support/family';
 import type { Family } from '../../support/family';
 import { startTemporaryDevServer } from '../../support/temporaryDevServer';
@@ -21,7 +21,7 @@ export interface PhoneOptions {
 
 export interface Fixtures {
   /** The real server, on a database of this test's own. */
-  backend: TestBackend;
+  backend: DevBackend;
   /** Translates a key of the app into the browser's language. */
   t: Translate;
   phone: Phone;
