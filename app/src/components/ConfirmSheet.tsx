@@ -29,19 +29,22 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  // A request that has been sent cannot be cancelled.
+  const isPending = mutation?.isPending ?? false;
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} isDismissible={!isPending}>
       {children}
       {mutation && <FormStatus error={mutation.error} offlineText={offlineText} />}
       <Button
         variant={confirmVariant}
         label={confirmLabel}
-        isLoading={mutation?.isPending}
+        isLoading={isPending}
         onPress={onConfirm}
       />
       <Button
         variant="outline"
         label={cancelLabel ?? t('common.cancel')}
+        isDisabled={isPending}
         onPress={sheetProps.onClose}
       />
     </Sheet>

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,8 @@ const FADE_DURATION_MS = 150;
 export interface SheetProps extends PropsWithChildren {
   title: string;
   message?: string;
+  /** False ignores the backdrop, the back button and dragging. */
+  isDismissible?: boolean;
   onClose: () => void;
 }
 
@@ -42,27 +44,37 @@ export function Sheet(props: SheetProps): ReactElement | null {
   );
 }
 
-function SheetOverlay({ title, message, onClose, children }: SheetProps): ReactElement {
+function SheetOverlay({
+  title,
+  message,
+  isDismissible = true,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
   useOpenSheetRegistration();
 
+  const dismissSheet = useCallback(() => {
+    if (isDismissible) onClose();
+  }, [isDismissible, onClose]);
+
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      dismissSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [dismissSheet]);
 
   return (
     <Animated.View
       role="dialog"
       accessibilityViewIsModal
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={dismissSheet}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={StyleSheet.absoluteFill}
@@ -70,12 +82,12 @@ function SheetOverlay({ title, message, onClose, children }: SheetProps): ReactE
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={() => onClose()}
+        onPress={dismissSheet}
         style={styles.backdrop}
       />
       <BottomSheet
         {...sharedSheetProps}
-        enablePanDownToClose
+        enablePanDownToClose={isDismissible}
         topInset={insets.top + spacing.xl}
         onClose={onClose}
       >

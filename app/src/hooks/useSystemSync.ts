@@ -6,7 +6,8 @@ import { changeLanguage } from 'i18next';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { markOffline } from '../stores/connectionStore';
+import { checkConnection } from '../api/checkConnection';
+import { markOffline, useConnectionStore } from '../stores/connectionStore';
 
 // NetInfo otherwise polls a third-party URL. The app judges reachability by its own requests.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -32,6 +33,8 @@ export function useSystemSync(): void {
       NetInfo.addEventListener(({ isConnected }) => {
         onlineManager.setOnline(isConnected !== false);
         if (isConnected === false) markOffline();
+        // While signed out, no poll would end the "offline" status.
+        else if (useConnectionStore.getState().status === 'offline') void checkConnection();
       }),
     [],
   );

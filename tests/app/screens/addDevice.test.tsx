@@ -63,6 +63,16 @@ describe('Add device', () => {
     ).toBeOnTheScreen();
   });
 
+  it('tells an owner that they already have the device', async () => {
+    const { owner, device } = await createPairedDevice(backend);
+    renderApp(owner);
+
+    await submitAllSteps(device);
+
+    expect(await screen.findByText('You already have this device')).toBeOnTheScreen();
+    expect(screen.queryByText(/another account/)).toBeNull();
+  });
+
   it('returns to step 1 when the device is not found', async () => {
     renderApp(await createCaregiver(backend));
 

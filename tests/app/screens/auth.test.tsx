@@ -1,5 +1,7 @@
 import { findLatestCode } from '@nearwell/dev/server/InMemoryMailer';
-import { screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import type { NetInfoState } from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
 
 import { createCaregiver, PASSWORD } from '../../support/factories';
 import { exhaustSignInAttempts } from '../../support/signIn';
@@ -141,6 +143,19 @@ describe('Sign in', () => {
     await submitSignIn('laura@example.com', PASSWORD);
 
     expect(await screen.findByText('Reconnect to continue')).toBeOnTheScreen();
+  });
+
+  it('stops saying to reconnect once the phone is connected again', async () => {
+    network.failure = 'error';
+    renderApp(null);
+    await submitSignIn('laura@example.com', PASSWORD);
+    await screen.findByText('Reconnect to continue');
+    const [onNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+
+    network.failure = null;
+    act(() => onNetworkChange({ isConnected: true } as NetInfoState));
+
+    expect(await screen.findByText(/You are back online/)).toBeOnTheScreen();
   });
 
   it('hides the password until it is asked to show it', async () => {

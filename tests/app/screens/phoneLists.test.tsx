@@ -67,6 +67,39 @@ describe('SOS numbers', () => {
     expect(await getSosContacts(paired)).toEqual([ROSA, PAU]);
   });
 
+  it.each([
+    ['622 00 00 02', 'Read as +34 622 00 00 02. For another country, start with +.'],
+    ['+44 7400 12345', '+44 740012345 looks unusual. Check each digit.'],
+  ])('shows how "%s" is read', async (text, expectedHint) => {
+    await openWithSosContacts();
+    await pressButton('Add a second number');
+
+    await fillField('Phone number', text);
+
+    expect(await screen.findByHintText(expectedHint)).toHaveAccessibleName('Phone number');
+  });
+
+  it('says that a replaced number is still answered automatically', async () => {
+    await openWithSosContacts();
+    await pressButton(/^1, Rosa/);
+
+    await fillField('Phone number', ANNA.phone);
+    await pressButton('Save');
+
+    expect(await screen.findByText('+34 622 00 00 01 can still listen in')).toBeOnTheScreen();
+  });
+
+  it('does not offer to cancel a removal that has been sent', async () => {
+    await openWithSosContacts([ROSA, PAU]);
+    await pressButton(/^2, Pau/);
+    await pressButton('Remove number');
+    network.failure = 'stall';
+
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Cancel', disabled: true })).toBeOnTheScreen();
+  });
+
   it('reports a duplicate that is typed differently beside the field', async () => {
     await openWithSosContacts();
 

@@ -9,6 +9,7 @@ import { confirmConfig } from '../../support/settings';
 import { fillField, goOffline, pressButton, pressControl, resumeApp } from '../support/actions';
 import { backend } from '../support/backend';
 import { readStorage, waitForPersistedText } from '../support/cache';
+import { network, timeOutStalledRequests } from '../support/network';
 import { openSettings } from '../support/openSettings';
 
 async function openAsOwner() {
@@ -59,6 +60,19 @@ describe('Position interval', () => {
 
     expect(await screen.findByText('Reconnect to save')).toBeOnTheScreen();
     expect(await screen.findByRole('radio', { checked: true, name: '5 min' })).toBeOnTheScreen();
+  });
+
+  it('reports a save that fails after the user has left', async () => {
+    const { device } = await openAsOwner();
+    network.failure = 'stall';
+    network.failingPathPattern = new RegExp(`${device.id}$`);
+    await pressControl('radio', '15 min');
+    await pressButton('Back');
+    await screen.findByText('Hello, Laura');
+
+    timeOutStalledRequests();
+
+    expect(await screen.findByText('Reconnect to save')).toBeOnTheScreen();
   });
 });
 

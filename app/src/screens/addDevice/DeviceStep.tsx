@@ -6,12 +6,18 @@ import { isDeviceRefusal, useStepNavigation } from './steps';
 import type { StepProps } from './steps';
 import { StepScreen } from './StepScreen';
 import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
 import { ScreenIntro } from '../../components/ScreenIntro';
+import { useDevices } from '../../queries/devices';
 
 export function DeviceStep({ draft: { deviceForm }, claim }: StepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStepNavigation();
   const refusal = isDeviceRefusal(claim.error) ? claim.error : null;
+  // The retry of a claim whose response was lost is refused like a stranger's.
+  const devices = useDevices().data ?? [];
+  const isOwnDevice =
+    refusal !== null && devices.some(({ imei }) => imei === claim.variables?.imei);
 
   const submitStep = deviceForm.handleSubmit(() => {
     if (refusal) claim.reset();
@@ -22,10 +28,18 @@ export function DeviceStep({ draft: { deviceForm }, claim }: StepProps): ReactEl
     <StepScreen
       step="DeviceStep"
       renderIllustration={(height) => <PendantBackIllustration height={height} />}
-      error={refusal}
+      error={isOwnDevice ? null : refusal}
       onSubmit={() => void submitStep()}
     >
       <ScreenIntro title={t('addDevice.device.title')} message={t('addDevice.device.message')} />
+      {isOwnDevice && (
+        <Notice
+          icon="check-circle"
+          tone="primary"
+          title={t('addDevice.device.alreadyAdded')}
+          message={t('addDevice.device.alreadyAddedHint')}
+        />
+      )}
       <FormField
         control={deviceForm.control}
         name="imei"

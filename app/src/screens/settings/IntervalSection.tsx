@@ -50,7 +50,7 @@ function IntervalPicker(): ReactElement {
         }))}
         selectedValue={pendingIntervalMin ?? device.positionIntervalMin}
         onSelect={(positionIntervalMin) =>
-          update.mutate({ positionIntervalMin }, { onError: showErrorToast })
+          void update.mutateAsync({ positionIntervalMin }).catch(showErrorToast)
         }
       />
       <AppText variant="secondary" color="textSecondary">

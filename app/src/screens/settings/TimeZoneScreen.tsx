@@ -70,7 +70,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactEl
                 option={item}
                 isSelected={item.ianaNames.includes(pendingTimeZone ?? device.timeZone)}
                 nowMs={nowMs}
-                onSelect={(timeZone) => update.mutate({ timeZone }, { onError: showErrorToast })}
+                onSelect={(timeZone) => void update.mutateAsync({ timeZone }).catch(showErrorToast)}
               />
             </RowGroupItem>
           )}

@@ -13,14 +13,16 @@ import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { PhotoField } from '../../components/PhotoField';
-import { showSuccessToast } from '../../components/toast';
+import { showErrorToast, showSuccessToast } from '../../components/toast';
 import { useAfterSuccess } from '../../hooks/useAfterSuccess';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { getErrorText } from '../../localization/errorTexts';
+import { useAppNavigation } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUpdateDevice } from '../../queries/devices';
 import { useChangePhoto, useWearerPhoto } from '../../queries/photos';
+import type { PickedPhoto } from '../../services/appServices';
 import { spacing } from '../../styles/layout';
 
 const profileSchema = deviceUpdateSchema
@@ -91,9 +93,17 @@ export function WearerProfileScreen({ navigation }: ScreenProps<'WearerProfile'>
 /** Saves a change of photo at once, apart from the rest of the form. */
 function WearerPhotoField(): ReactElement {
   const device = useCurrentDevice();
+  const navigation = useAppNavigation();
   const localPhotoUri = useWearerPhoto(device);
   const photoChange = useChangePhoto();
   const errorText = photoChange.error ? getErrorText(photoChange.error) : undefined;
+
+  function changePhoto(photo: PickedPhoto | null): void {
+    photoChange.mutateAsync({ deviceId: device.id, photo }).catch((error: unknown) => {
+      // An upload can outlast the screen that would show `errorText`.
+      if (!navigation.isFocused()) showErrorToast(error);
+    });
+  }
 
   return (
     <View style={styles.field}>
@@ -101,7 +111,7 @@ function WearerPhotoField(): ReactElement {
         name={device.wearerName}
         localPhotoUri={localPhotoUri}
         isLoading={photoChange.isPending}
-        onChange={(photo) => photoChange.mutate({ deviceId: device.id, photo })}
+        onChange={changePhoto}
       />
       <FieldMessage error={errorText} />
     </View>
