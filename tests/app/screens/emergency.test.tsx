@@ -17,6 +17,11 @@ import { renderApp, waitForPushRegistration } from '../support/renderApp';
 const SOS_HEADLINE = { name: 'Carmen pressed SOS' };
 const UNACKNOWLEDGED = /Nobody has acknowledged yet/;
 
+// On a running clock, a fall's deadline or a reminder could become due during a slow test.
+beforeAll(async () => {
+  await backend.pauseClock();
+});
+
 /** Launches the owner's app on a new SOS or fall, and waits for its full-screen view. */
 async function launchOnEmergency(type: 'sos' | 'fall') {
   const family = await createFamily(backend);
@@ -30,13 +35,17 @@ async function launchOnEmergency(type: 'sos' | 'fall') {
 
 describe('SOS', () => {
   it.each(['owner', 'member'] as const)(
-    'acceptance check 3: opens full-screen over the current screen for the %s',
+    'acceptance check 3: opens from the push, full-screen over the current screen for the %s',
     async (role) => {
       const family = await createFamily(backend);
       renderApp(family[role]);
       await waitForPushRegistration();
       await openDevice();
       await openTab('Alerts');
+      // The poll for emergencies would open the screen too.
+      network.failure = 'stall';
+      network.failingPathPattern = /^\/alerts$/;
+      await waitFor(() => expect(network.pendingCount).toBe(0));
 
       await sendMessages(backend, family.device, { type: 'sos' });
 
@@ -138,6 +147,7 @@ describe('SOS', () => {
   it('reopens on another press', async () => {
     const { device } = await launchOnEmergency('sos');
     await pressButton('Close');
+    await backend.advanceClock(5 * SECOND_MS);
 
     await sendMessages(backend, device, { type: 'sos' });
 
