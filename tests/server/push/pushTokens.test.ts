@@ -88,15 +88,26 @@ describe('POST /push-tokens', () => {
 });
 
 describe('a token with isPermitted false', () => {
-  async function createBlockedOwner() {
+  async function createBlockedOwner(rotatedToken?: string) {
     const paired = await createPairedDevice(server);
-    const registration = { token: paired.owner.pushToken, platform: 'ios', isPermitted: false };
+    await server.advanceClock(SECOND_MS);
+    const registration = {
+      token: rotatedToken ?? paired.owner.pushToken,
+      platform: 'ios',
+      isPermitted: false,
+    };
     await paired.owner.client.post('/push-tokens').send(registration).expect(201);
     return paired;
   }
 
   it('is listed as not receiving pushes', async () => {
     const paired = await createBlockedOwner();
+
+    expect(await listMemberships(paired)).toMatchObject([{ receivesPushes: false }]);
+  });
+
+  it("overrides the session's earlier token in that list", async () => {
+    const paired = await createBlockedOwner('rotated-token');
 
     expect(await listMemberships(paired)).toMatchObject([{ receivesPushes: false }]);
   });

@@ -1,5 +1,5 @@
 import type { Device, Membership, TransferRequest } from '@nearwell/shared';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import { listInvites } from './invites';
 import { deleteMembership, selectCaregivers } from './repository';
@@ -17,11 +17,15 @@ export async function listMemberships(
 ): Promise<Membership[]> {
   const caregivers = await selectCaregivers(context.database, access.deviceKey);
   const accountIds = caregivers.map((caregiver) => caregiver.accountId);
+  // A rotated token stays until a push to it fails, so only each session's newest one counts.
   const tokens = await context.database
-    .selectDistinct({ accountId: pushTokens.accountId, platform: pushTokens.platform })
+    .selectDistinctOn([pushTokens.sessionId])
     .from(pushTokens)
-    .where(and(inArray(pushTokens.accountId, accountIds), eq(pushTokens.isPermitted, true)));
-  const deliverableTokens = tokens.filter((token) => context.pushSenders[token.platform]);
+    .where(inArray(pushTokens.accountId, accountIds))
+    .orderBy(pushTokens.sessionId, desc(pushTokens.updatedAt));
+  const deliverableTokens = tokens.filter(
+    ({ isPermitted, platform }) => isPermitted && context.pushSenders[platform],
+  );
 
   const activeMemberships = caregivers.map((caregiver): Membership => ({
     id: caregiver.membershipId,
