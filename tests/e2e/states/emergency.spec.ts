@@ -1,16 +1,26 @@
-import { addMs, MINUTE_MS, SECOND_MS } from '@nearwell/shared';
+import { addMs, FALL_CANCEL_WINDOW_MS, MINUTE_MS, SECOND_MS } from '@nearwell/shared';
 
 import { pairDevice } from '../../support/factories';
 import { buildPosition, sendMessages } from '../../support/gateway';
 import { testState } from '../support/testState';
+import type { StateContext } from '../support/testState';
 
-testState('alert-detail/fall-pending', async ({ backend, family, names, phone }) => {
+/** Opens a fall that stays pending on the server, `remainingMs` before its deadline. */
+async function openPendingFall(
+  { backend, family, names, phone }: StateContext,
+  remainingMs: number,
+) {
+  await backend.pauseClock();
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
   await sendMessages(backend, family.device, { type: 'fall' });
-  await backend.advanceClock(2 * SECOND_MS);
+  await backend.advanceClock(FALL_CANCEL_WINDOW_MS - remainingMs);
   await phone.resumeApp();
   await phone.page.getByRole('timer').waitFor();
+}
+
+testState('alert-detail/fall-pending', async (context) => {
+  await openPendingFall(context, 8 * SECOND_MS);
 });
 
 testState('alert-detail/sos-open', async ({ backend, family, phone, t }) => {
@@ -61,6 +71,12 @@ testState('alert-detail/two-emergencies', async ({ backend, family, names, phone
   await phone.getButton(t('alertDetail.acknowledge')).waitFor();
 });
 
+testState('alert-detail/map-unavailable', async ({ backend, family, phone, t }) => {
+  await sendMessages(backend, family.device, buildPosition(320, { type: 'sos' }));
+  await phone.launchApp(family.owner, { map: 'unavailable' });
+  await phone.getText(t('map.unavailable.title')).waitFor();
+});
+
 testState('alert-detail/app-offline', async ({ backend, family, phone, t }) => {
   await sendMessages(backend, family.device, { type: 'sos' });
   await phone.launchApp(family.owner);
@@ -70,12 +86,9 @@ testState('alert-detail/app-offline', async ({ backend, family, phone, t }) => {
   await phone.getText(t('errors.reconnectToSave')).waitFor();
 });
 
-testState('alert-detail/fall-outcome-unknown', async ({ backend, family, names, phone, t }) => {
-  await phone.launchApp(family.owner);
-  await phone.openDevice(names.wearer);
-  await sendMessages(backend, family.device, { type: 'fall' });
-  await phone.resumeApp();
-  await phone.page.getByRole('timer').waitFor();
+testState('alert-detail/fall-outcome-unknown', async (context) => {
+  const { phone, t } = context;
+  await openPendingFall(context, 3 * SECOND_MS);
   await phone.goOffline();
   await phone.getText(t('alertDetail.fallUnconfirmed')).waitFor();
 });

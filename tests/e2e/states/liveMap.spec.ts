@@ -81,6 +81,12 @@ testState('live-map/app-offline', async ({ family, names, phone, t }) => {
   await phone.getText(t('common.banners.offline')).waitFor();
 });
 
+testState('live-map/map-unavailable', async ({ family, names, phone, t }) => {
+  await phone.launchApp(family.owner, { map: 'unavailable' });
+  await phone.openDevice(names.wearer);
+  await phone.getText(t('map.unavailable.title')).waitFor();
+});
+
 testState('live-map/unparseable-alerts', async ({ backend, family, names, phone, t }) => {
   await phone.page.route(`${backend.url}/alerts?*`, async (route) => {
     await route.fulfill({ response: await route.fetch(), json: { items: [{}] } });
