@@ -10,10 +10,12 @@ import { test } from '../support/fixtures';
 
 const ZONE_COUNT = 500;
 const RULE_COUNT = 100;
+const MAX_MOUNTED_ROW_COUNT = 150;
 /** The start of the test server's first day, in the device's time zone. */
 const MIDNIGHT = new Date('2027-03-05T00:00:00+01:00');
 
-async function createLargeData(backend: TestBackend, family: Family) {
+/** Adds zones until there are ZONE_COUNT, counting Home. */
+async function createZones(family: Family) {
   for (let index = 1; index < ZONE_COUNT; index += 1) {
     const { lat, lng } = getDestination(HOME, 400 + 10 * index, index * 137);
     await createZoneWithoutAlerts(family, {
@@ -23,6 +25,10 @@ async function createLargeData(backend: TestBackend, family: Family) {
       radiusM: 80,
     });
   }
+}
+
+async function createLargeData(backend: TestBackend, family: Family) {
+  await createZones(family);
   await backend.advanceClock(DAY_MS);
   const fixes = Array.from({ length: DAY_MIN }, (_, minute) =>
     buildPosition(900 * Math.sin(minute / 20), { at: addMs(MIDNIGHT, minute * MINUTE_MS) }),
@@ -67,4 +73,31 @@ test('every tab opens with 500 zones, 100 rules and a day of 1,440 fixes', async
     await phone.page.getByRole('radio', { name: 'Friday 5 March' }).click();
     await expect(phone.getButton(/^Moved about/)).toBeVisible();
   });
+
+  await test.step('Alerts', async () => {
+    await phone.openTab('Alerts');
+    await expect(phone.getText('No alerts yet')).toBeVisible();
+  });
+
+  await test.step('Settings', async () => {
+    await phone.openTab('Settings');
+    await expect(phone.getText('SOS numbers, called in this order')).toBeVisible();
+  });
+});
+
+test('the list of 500 zones keeps at most 150 rows mounted', async ({ family, phone }) => {
+  await createZones(family);
+  await phone.launchApp(family.owner);
+  await phone.openDevice('Carmen');
+  await phone.openTab('Zones');
+  const rows = phone.page.getByRole('button', { name: /^Zone \d+,/ });
+
+  // FlatList mounts rows in batches, so a count taken before scrolling is low for any windowSize.
+  await rows.first().hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1000);
+    expect(await phone.getButton(/^Zone 200,/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+
+  expect(await rows.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
