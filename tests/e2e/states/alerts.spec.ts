@@ -16,6 +16,7 @@ testState('alerts/list', async ({ backend, family, names, phone, t }) => {
   await phone.pressButton(t('common.close'));
   await phone.openDevice(names.wearer);
   await phone.openTab('Alerts');
+  await phone.getText(t('common.time.yesterday')).waitFor();
 });
 
 testState('alerts/empty', async (context) => {

@@ -10,6 +10,7 @@ testState('live-map/in-zone', async ({ backend, family, names, phone }) => {
   await backend.advanceClock(1.5 * MINUTE_MS);
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/outside-zones-satellite', async ({ backend, family, names, phone, t }) => {
@@ -17,6 +18,7 @@ testState('live-map/outside-zones-satellite', async ({ backend, family, names, p
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
   await phone.pressButton(t('liveMap.showSatellite'));
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/no-zone', async ({ backend, family, names, phone, t }) => {
@@ -27,22 +29,25 @@ testState('live-map/no-zone', async ({ backend, family, names, phone, t }) => {
   await phone.getButton(t('liveMap.addHome')).waitFor();
 });
 
-testState('live-map/waiting-for-first-position', async ({ backend, family, names, phone }) => {
+testState('live-map/waiting-for-first-position', async ({ backend, family, names, phone, t }) => {
   await pairDevice(backend, family.owner, { wearerName: names.secondWearer });
   await phone.launchApp(family.owner);
   await phone.openDevice(names.secondWearer);
+  await phone.getText(t('liveMap.explanations.neverConnected')).waitFor();
 });
 
 testState('live-map/approximate', async ({ backend, family, names, phone }) => {
   await sendMessages(backend, family.device, buildPosition(3900, { src: 'cell', acc: 2000 }));
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/last-known-position', async ({ backend, family, names, phone }) => {
   await backend.advanceClock(22 * MINUTE_MS);
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/device-offline-alerts-off', async ({ backend, family, names, phone }) => {
@@ -50,6 +55,7 @@ testState('live-map/device-offline-alerts-off', async ({ backend, family, names,
   await backend.advanceClock(47.5 * MINUTE_MS);
   await phone.launchApp(family.owner, { push: 'denied' });
   await phone.openDevice(names.wearer);
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/open-emergency', async ({ backend, family, names, phone, t }) => {
@@ -57,6 +63,7 @@ testState('live-map/open-emergency', async ({ backend, family, names, phone, t }
   await phone.launchApp(family.owner);
   await phone.pressButton(t('common.close'));
   await phone.openDevice(names.wearer);
+  await phone.getText(new RegExp(names.homeZone)).waitFor();
 });
 
 testState('live-map/expanded-sheet', async ({ backend, family, names, phone, t }) => {
@@ -66,6 +73,7 @@ testState('live-map/expanded-sheet', async ({ backend, family, names, phone, t }
   await phone.launchApp(family.owner);
   await phone.openDevice(names.wearer);
   await phone.pressButton(t('liveMap.expandSheet'));
+  await phone.getText(t('alerts.summaries.possibleFall')).waitFor();
 });
 
 testState('live-map/call-warning', async ({ family, names, phone, t }) => {
