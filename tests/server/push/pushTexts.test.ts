@@ -7,7 +7,6 @@ const NOW = new Date('2027-03-01T09:00:00Z');
 
 const SOS_DELIVERY: AlertDelivery = {
   id: 'delivery-1',
-  concurrencyKey: 'delivery-1',
   kind: 'alert',
   isEmergency: true,
   createdAt: NOW,

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { DAY_MS, getElapsedMs, HOUR_MS } from '@nearwell/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
+import { cacheQuery } from '../../db/cacheQuery';
 import type { Queryable } from '../../db/database';
 import { sessions } from '../../db/schema';
 import { hashSecret } from '../../services/secrets';
@@ -17,6 +18,14 @@ export interface ActiveSession {
   sessionId: string;
   accountId: string;
 }
+
+const getSessionQuery = cacheQuery((database) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
+);
 
 /** Returns the new session's bearer token. Only its hash is stored. */
 export async function createSession(
@@ -36,10 +45,7 @@ export async function resumeSession(
   { database, clock }: ServerContext,
   token: string,
 ): Promise<ActiveSession | null> {
-  const [session] = await database
-    .select()
-    .from(sessions)
-    .where(eq(sessions.tokenHash, hashSecret(token)));
+  const [session] = await getSessionQuery(database).execute({ tokenHash: hashSecret(token) });
   if (!session) return null;
 
   const now = clock.now();

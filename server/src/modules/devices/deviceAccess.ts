@@ -1,6 +1,7 @@
 import type { Role } from '@nearwell/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { cacheQuery } from '../../db/cacheQuery';
 import { runInTransaction } from '../../db/database';
 import type { Database, Queryable, Transaction } from '../../db/database';
 import { devices, deviceStates, memberships } from '../../db/schema';
@@ -15,13 +16,8 @@ export interface DeviceAccess {
   role: Role;
 }
 
-/** Throws the same 404 for an unknown device and for one that the account does not care for. */
-export async function getDeviceAccess(
-  database: Queryable,
-  accountId: string,
-  deviceId: string,
-): Promise<DeviceAccess> {
-  const [access] = await database
+const getAccessQuery = cacheQuery((database) =>
+  database
     .select({
       deviceId: devices.id,
       deviceKey: devices.key,
@@ -31,7 +27,22 @@ export async function getDeviceAccess(
     })
     .from(devices)
     .innerJoin(memberships, eq(memberships.deviceKey, devices.key))
-    .where(and(eq(devices.id, deviceId), eq(memberships.accountId, accountId)));
+    .where(
+      and(
+        eq(devices.id, sql.placeholder('deviceId')),
+        eq(memberships.accountId, sql.placeholder('accountId')),
+      ),
+    )
+    .prepare('select_device_access'),
+);
+
+/** Throws the same 404 for an unknown device and for one that the account does not care for. */
+export async function getDeviceAccess(
+  database: Queryable,
+  accountId: string,
+  deviceId: string,
+): Promise<DeviceAccess> {
+  const [access] = await getAccessQuery(database).execute({ accountId, deviceId });
   if (!access) throw createUnknownDeviceError(deviceId);
   return access;
 }

@@ -1,10 +1,12 @@
 import type { Device } from '@nearwell/shared';
-import { and, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { createUnknownDeviceError } from './deviceAccess';
 import { toDevice } from './toDevice';
 import type { DeviceRow } from './toDevice';
+import { cacheQuery } from '../../db/cacheQuery';
 import type { Queryable } from '../../db/database';
 import {
   accounts,
@@ -31,15 +33,32 @@ interface DeviceFilter {
   deviceId?: string;
 }
 
+interface DeviceQuery {
+  execute: (placeholderValues: Record<string, unknown>) => Promise<DeviceRow[]>;
+}
+
+const getAllDevicesQuery = cacheQuery((database) => prepareDeviceQuery(database, 'select_devices'));
+const getOneDeviceQuery = cacheQuery((database) =>
+  prepareDeviceQuery(database, 'select_device', eq(devices.id, sql.placeholder('deviceId'))),
+);
+const getZonesQuery = cacheQuery((database) =>
+  database
+    .select()
+    .from(zones)
+    .where(sql`${zones.deviceKey} = ANY(${sql.placeholder('deviceKeys')})`)
+    .prepare('select_zones_of_devices'),
+);
+
 /** Returns the account's devices in pairing order, with two statements for any number of them. */
 export async function loadAccountDevices(
   database: Queryable,
-  filter: DeviceFilter,
+  { accountId, deviceId }: DeviceFilter,
   now: Date,
 ): Promise<Device[]> {
-  const rows = await selectDeviceRows(database, filter);
+  const query = deviceId ? getOneDeviceQuery(database) : getAllDevicesQuery(database);
+  const rows = await query.execute({ accountId, deviceId });
   const deviceKeys = rows.map((row) => row.device.key);
-  const zoneRows = await database.select().from(zones).where(inArray(zones.deviceKey, deviceKeys));
+  const zoneRows = await getZonesQuery(database).execute({ deviceKeys });
 
   return rows.map((row) => {
     const deviceZones = zoneRows.filter((zone) => zone.deviceKey === row.device.key);
@@ -57,10 +76,7 @@ export async function loadDevice(
   return device;
 }
 
-function selectDeviceRows(
-  database: Queryable,
-  { accountId, deviceId }: DeviceFilter,
-): Promise<DeviceRow[]> {
+function prepareDeviceQuery(database: Queryable, name: string, condition?: SQL): DeviceQuery {
   const sosContactNamesQuery = database
     .select({ name: sosContacts.name })
     .from(sosContacts)
@@ -76,7 +92,7 @@ function selectDeviceRows(
       ),
     );
 
-  const query = database
+  return database
     .select({
       device: devices,
       pendant: pendants,
@@ -100,11 +116,7 @@ function selectDeviceRows(
     )
     .leftJoin(fixes, and(eq(fixes.deviceKey, devices.key), eq(fixes.at, deviceStates.lastFixAt)))
     .leftJoin(devicePhotos, eq(devicePhotos.deviceKey, devices.key))
-    .where(
-      and(eq(memberships.accountId, accountId), deviceId ? eq(devices.id, deviceId) : undefined),
-    )
-    .orderBy(devices.key);
-
-  // Every open map polls this. A named statement lets each connection reuse the join's plan.
-  return query.prepare(deviceId ? 'select_device' : 'select_devices').execute();
+    .where(and(eq(memberships.accountId, sql.placeholder('accountId')), condition))
+    .orderBy(devices.key)
+    .prepare(name);
 }
