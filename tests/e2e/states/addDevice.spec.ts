@@ -65,6 +65,14 @@ testState('add-device/claimed', async (context) => {
   await phone.getText(t('errors.api.device_already_claimed')).waitFor();
 });
 
+testState('add-device/already-added', async (context) => {
+  const { family, phone, t } = context;
+  await phone.launchApp(family.owner);
+  await submitDeviceStep(context, family.device);
+  await submitRemainingSteps(context);
+  await phone.getText(t('addDevice.device.alreadyAdded')).waitFor();
+});
+
 testState('add-device/discard', async ({ family, phone, t }) => {
   await phone.launchApp(family.owner);
   await phone.pressButton(t('devices.add'));

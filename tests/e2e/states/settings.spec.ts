@@ -87,6 +87,24 @@ testState('settings/sos-duplicate', async (context) => {
   await phone.getText(t('validation.phone_duplicate')).waitFor();
 });
 
+testState('settings/sos-national-number', async (context) => {
+  const { phone, t } = context;
+  await openSettingsRow(context, 'settings.sos.addSecond');
+  await phone.fillField(t('settings.phoneLabel'), '622000002');
+  await phone
+    .getText(t('common.phoneHints.assumedCountry', { phone: '+34 622 00 00 02' }))
+    .waitFor();
+});
+
+testState('settings/sos-replaced-number', async (context) => {
+  const { names, phone, t } = context;
+  await openSettings(context);
+  await phone.getText(names.contact).click();
+  await phone.fillField(t('settings.phoneLabel'), '+34622000002');
+  await phone.pressButton(t('common.save'));
+  await phone.getText(t('settings.sosEditor.stillAutoAnsweredHint')).waitFor();
+});
+
 testState('settings/sos-only-number-offline', async (context) => {
   const { names, phone, t } = context;
   await openSettings(context);

@@ -42,7 +42,7 @@ export const errors = {
   recovery: {
     title: 'Something went wrong',
     keystore: 'Nearwell could not read your sign-in. Unlock your phone and try again.',
-    renderError: 'Nearwell could not show this screen. Try again.',
+    renderError: 'Nearwell could not show this screen.',
     signInAgain: 'Sign in again',
   },
 } as const;

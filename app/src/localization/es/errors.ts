@@ -45,7 +45,7 @@ export const errors: Translation<typeof source> = {
   recovery: {
     title: 'Algo ha fallado',
     keystore: 'Nearwell no ha podido leer tu sesión. Desbloquea el teléfono y prueba otra vez.',
-    renderError: 'Nearwell no ha podido mostrar esta pantalla. Prueba otra vez.',
+    renderError: 'Nearwell no ha podido mostrar esta pantalla.',
     signInAgain: 'Volver a iniciar sesión',
   },
 };

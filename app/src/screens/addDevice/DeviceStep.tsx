@@ -15,9 +15,8 @@ export function DeviceStep({ draft: { deviceForm }, claim }: StepProps): ReactEl
   const navigation = useStepNavigation();
   const refusal = isDeviceRefusal(claim.error) ? claim.error : null;
   // The retry of a claim whose response was lost is refused like a stranger's.
-  const devices = useDevices().data ?? [];
-  const isOwnDevice =
-    refusal !== null && devices.some(({ imei }) => imei === claim.variables?.imei);
+  const listedDevice = useDevices().data?.find(({ imei }) => imei === claim.variables?.imei);
+  const isOwnDevice = refusal !== null && listedDevice?.role === 'owner';
 
   const submitStep = deviceForm.handleSubmit(() => {
     if (refusal) claim.reset();
