@@ -87,10 +87,10 @@ testState('settings/sos-duplicate', async (context) => {
   await phone.getText(t('validation.phone_duplicate')).waitFor();
 });
 
-testState('settings/sos-national-number', async (context) => {
+testState('settings/sos-number-hint', async (context) => {
   const { phone, t } = context;
   await openSettingsRow(context, 'settings.sos.addSecond');
-  await phone.fillField(t('settings.phoneLabel'), '622000002');
+  await phone.fillField(t('settings.phoneLabel'), '0034 622000002');
   await phone
     .getText(t('common.phoneHints.assumedCountry', { phone: '+34 622 00 00 02' }))
     .waitFor();
