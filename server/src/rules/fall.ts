@@ -46,7 +46,7 @@ export function evaluateFallCancel<Alert extends EmergencyState>(
   return { cancelledFalls, lateFall: latestFall?.state === 'cancelled' ? null : latestFall };
 }
 
-/** A wrong clock still measures the time between two of its own events. */
+/** Uses `implausibleAtMs` when both events have it, because the clock's offset cancels out. */
 function getDeviceElapsedMs(from: EventTime, to: EventTime): number {
   return from.implausibleAtMs !== null && to.implausibleAtMs !== null
     ? to.implausibleAtMs - from.implausibleAtMs

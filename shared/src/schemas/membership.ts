@@ -18,7 +18,7 @@ export const membershipSchema = z.object({
   accountId: idSchema.nullable(),
   displayName: z.string().nullable(),
   phone: z.string().nullable(),
-  /** Whether the account has a push token for a platform that the server can send to. */
+  /** Whether a phone of the account permits notifications, and the server can send to it. */
   receivesPushes: z.boolean(),
 });
 export type Membership = z.infer<typeof membershipSchema>;

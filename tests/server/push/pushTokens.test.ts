@@ -112,6 +112,14 @@ describe('a token with isPermitted false', () => {
     expect(await listMemberships(paired)).toMatchObject([{ receivesPushes: false }]);
   });
 
+  it('adds no "sent" event to the timeline', async () => {
+    const paired = await createBlockedOwner();
+
+    const { events } = await raiseAlert(server, paired, SOS);
+
+    expect(events).toMatchObject([{ type: 'raised' }]);
+  });
+
   it('is still sent an SOS', async () => {
     const paired = await createBlockedOwner();
 

@@ -62,7 +62,7 @@ export const deviceStates = pgTable(
     deviceKey: integer()
       .primaryKey()
       .references(() => devices.key, { onDelete: 'cascade' }),
-    /** A copy of the pendant's, which cannot change during a pairing. It saves ingest a join. */
+    /** A copy of `pendants.unpairedAt`, which is constant during a pairing. It saves ingest a join. */
     unpairedAt: timestamptz(),
     lastSeenAt: timestamptz(),
     /** Null while the device is offline or has never reported. */

@@ -29,6 +29,7 @@ const COMPLETE_SQL = `
   JOIN push_tokens ON push_tokens.token = push_deliveries.token
   JOIN accounts ON accounts.id = push_tokens.account_id
   WHERE push_deliveries.id = ANY ($2) AND push_deliveries.kind <> 'acknowledged'
+    AND push_tokens.is_permitted
   ORDER BY alerts.id, accounts.id
   FOR KEY SHARE OF alerts, accounts SKIP LOCKED
   ON CONFLICT DO NOTHING`;

@@ -10,7 +10,7 @@ it.each([
   { isEmergency: true, failedAttemptCount: 0, expectedMs: 1000 },
   { isEmergency: true, failedAttemptCount: 2, expectedMs: 4000 },
   { isEmergency: true, failedAttemptCount: 5000, expectedMs: 5000 },
-  { isEmergency: false, failedAttemptCount: 5000, expectedMs: 300_000 },
+  { isEmergency: false, failedAttemptCount: 5000, expectedMs: 60_000 },
 ])(
   'waits at most $expectedMs ms after $failedAttemptCount failures (isEmergency: $isEmergency)',
   ({ expectedMs, ...delivery }) => {

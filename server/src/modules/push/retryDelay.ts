@@ -2,7 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@nearwell/shared';
 
 const INITIAL_DELAY_MS = SECOND_MS;
 const MAX_EMERGENCY_DELAY_MS = 5 * SECOND_MS;
-const MAX_ROUTINE_DELAY_MS = 5 * MINUTE_MS;
+/** The token's later routine pushes wait for this retry. */
+const MAX_ROUTINE_DELAY_MS = MINUTE_MS;
 
 /**
  * Returns an exponential delay with jitter, or `retryAfterMs` when that is longer.
