@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { tones } from '../styles/colors';
 import type { Tone } from '../styles/colors';
 import { radii, spacing } from '../styles/layout';
@@ -27,12 +28,18 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  const iconSize = useIsSmallScreen() ? 24 : 40;
   return (
     <View style={styles.container}>
       {typeof illustration === 'string' ? (
         <View style={[styles.outerCircle, { borderColor: colors[background] }]}>
-          <View style={[styles.innerCircle, { backgroundColor: colors[background] }]}>
-            <Icon name={illustration} size={40} color={foreground} />
+          <View
+            style={[
+              styles.innerCircle,
+              { padding: iconSize * 0.6, backgroundColor: colors[background] },
+            ]}
+          >
+            <Icon name={illustration} size={iconSize} color={foreground} />
           </View>
         </View>
       ) : (
@@ -60,12 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   outerCircle: { padding: spacing.sm, borderWidth: 2, borderRadius: radii.pill },
-  innerCircle: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
+  innerCircle: { borderRadius: radii.pill },
   texts: { maxWidth: 320, gap: spacing.sm },
 });

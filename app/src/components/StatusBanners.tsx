@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from './Notice';
+import { useIsSmallScreen } from '../hooks/useIsSmallScreen';
 import { usePhoneNow } from '../hooks/useNow';
 import { useEnablePush } from '../hooks/usePushRegistration';
 import { formatElapsed } from '../localization/formatTime';
@@ -19,20 +20,25 @@ interface StatusBannersProps {
 
 /** The banners that warn of outdated data or missing alerts, inside the page margin. */
 export function StatusBanners({ dataUpdatedAt }: StatusBannersProps): ReactElement | null {
+  const { t } = useTranslation();
+  const offlineHint = useIsSmallScreen() ? undefined : t('common.banners.alertsNotCheckedHint');
   const isOnline = useConnectionStore(({ status }) => status === 'online');
   const areAlertsOff = usePushStatusStore(({ status }) => status !== 'on' && status !== 'unknown');
   const hasEmergencyPollFailed = useHasEmergencyPollFailed();
   if (isOnline && !hasEmergencyPollFailed && !areAlertsOff) return null;
   return (
     <View aria-live="polite" style={styles.banners}>
-      <ConnectionBanner dataUpdatedAt={dataUpdatedAt} />
+      <ConnectionBanner dataUpdatedAt={dataUpdatedAt} offlineHint={offlineHint} />
       {isOnline && hasEmergencyPollFailed && <AlertsNotCheckedBanner />}
       {areAlertsOff && <AlertsOffBanner />}
     </View>
   );
 }
 
-export function ConnectionBanner({ dataUpdatedAt }: StatusBannersProps): ReactElement | null {
+export function ConnectionBanner({
+  dataUpdatedAt,
+  offlineHint,
+}: StatusBannersProps & { offlineHint?: string }): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useConnectionStore();
   const ageMs = usePhoneNow() - dataUpdatedAt;
@@ -52,12 +58,13 @@ export function ConnectionBanner({ dataUpdatedAt }: StatusBannersProps): ReactEl
     ageMs < MINUTE_MS
       ? t('common.banners.updatedJustNow')
       : t('common.banners.updatedAgo', { elapsed: formatElapsed(ageMs) });
+  const lines = [dataUpdatedAt > 0 && age, offlineHint].filter(Boolean);
   return (
     <Notice
       icon="cloud-off"
       tone="offline"
       title={t('common.banners.offline')}
-      message={dataUpdatedAt > 0 ? age : undefined}
+      message={lines.length > 0 ? lines.join('\n') : undefined}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useIsSmallScreen } from './useIsSmallScreen';
 import { spacing } from '../styles/layout';
 
 interface FormFooter {
-  /** The keyboard covers the home indicator, so the footer can sink by this much of its padding. */
+  /** The bottom padding, in points, that the keyboard may cover: it hides the home indicator. */
   keyboardOverlap: number;
   /** False where the form's status and the keyboard together would cover the focused field. */
   hasRoomForStatus: boolean;

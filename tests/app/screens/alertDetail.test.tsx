@@ -54,6 +54,18 @@ describe('Alert detail', () => {
     expect(screen.getByText('About 4 km north of Home')).toBeOnTheScreen();
   });
 
+  it("follows a cell fix that is 6 min newer than an SOS's position", async () => {
+    const { owner, device } = await createFamily(backend);
+    await sendMessages(backend, device, buildPosition(450, { type: 'sos' }));
+    await backend.advanceClock(6 * MINUTE_MS);
+    await sendMessages(backend, device, buildPosition(900, { src: 'cell', acc: 2000 }));
+
+    renderApp(owner);
+    await screen.findByRole('button', { name: 'Acknowledge' });
+
+    expect(screen.getByText('Near Home')).toBeOnTheScreen();
+  });
+
   it('says so when the device has never had a position', async () => {
     const { owner, device } = await createPairedDevice(backend);
     await sendMessages(backend, device, { type: 'sos' });

@@ -84,6 +84,14 @@ describe('Zones', () => {
     expect(screen.queryByText('Here now')).toBeNull();
   });
 
+  it('says that no alert can arrive while the device is offline', async () => {
+    await backend.advanceClock(31 * MINUTE_MS);
+
+    await openZones();
+
+    expect(screen.getByText('No alert can reach you until it connects.')).toBeOnTheScreen();
+  });
+
   it('withdraws "Here now" while the app is offline', async () => {
     await openZones();
 

@@ -21,7 +21,7 @@ export function removeRedundantCoarsePoints(
   });
 }
 
-/** Requires two consecutive fixes off the way from `before` to `after`: one can be an outlier. */
+/** Requires two consecutive fixes off the route from `before` to `after`: one can be an outlier. */
 function isDetour(run: Run, before?: TrackPoint, after?: TrackPoint): boolean {
   const neighbors = [before, after].filter((neighbor) => neighbor !== undefined);
   const directDistanceM = before && after ? getDistanceM(before, after) : 0;

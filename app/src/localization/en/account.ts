@@ -12,7 +12,7 @@ export const account = {
   notifications: {
     title: 'Alerts on this phone',
     on: 'Emergency alerts are on',
-    onHint: 'Even while Nearwell is closed.',
+    onHint: 'This phone allows them, even with Nearwell closed.',
     offHint: 'You could miss an SOS or a fall while Nearwell is closed.',
     unknown: 'Not checked yet',
     unknownHint: 'Nearwell checks as soon as it is online.',

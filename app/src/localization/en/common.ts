@@ -8,8 +8,13 @@ export const common = {
   tryAgain: 'Try again',
   loading: 'Loading',
   list: '{{firstItems}} and {{lastItem}}',
+  listBeforeISound: '{{firstItems}} and {{lastItem}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  deviceOffline: {
+    title: 'The device is offline',
+    message: 'No alert can reach you until it connects.',
+  },
   phoneHints: {
     assumedCountry: 'Read as {{phone}}. For another country, start with +.',
     unusual: '{{phone}} looks unusual. Check each digit.',

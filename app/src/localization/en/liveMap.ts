@@ -18,9 +18,9 @@ export const liveMap = {
       'The device is on and alerts are working. Take it outdoors for a few minutes so that it finds its position.',
     staleFix: 'The device is on, but it has not found its position lately. This is common indoors.',
     offline:
-      'The device may be off or out of coverage. SOS and fall alerts cannot reach you until it is back on.',
+      'SOS and fall alerts cannot reach you until the device reconnects. It may be off or out of coverage.',
     offlineLowBattery:
-      'The battery was low, so it may have run out. SOS and fall alerts cannot reach you until it is back on.',
+      'SOS and fall alerts cannot reach you until the device is back on. Its battery may have run out.',
   },
   addHome: 'Add Home',
   homeZoneName: 'Home',

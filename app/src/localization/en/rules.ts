@@ -3,10 +3,6 @@ export const rules = {
   add: 'Add rule',
   yourRules: 'Your rules',
   alwaysOn: { title: 'Always on', sos: 'SOS', fall: 'Fall', battery: 'Low battery' },
-  deviceOffline: {
-    title: 'The device is offline',
-    message: 'No alert can reach you until it connects.',
-  },
   empty: {
     title: 'No rules yet',
     message: 'Add one to know when {{name}} stays out too long or stops moving.',

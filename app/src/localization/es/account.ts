@@ -15,7 +15,7 @@ export const account: Translation<typeof source> = {
   notifications: {
     title: 'Alertas en este teléfono',
     on: 'Alertas de emergencia activadas',
-    onHint: 'Llegan aunque Nearwell esté cerrada.',
+    onHint: 'Este teléfono las permite, incluso con Nearwell cerrada.',
     offHint: 'Podrías no enterarte de un SOS o una caída mientras Nearwell esté cerrada.',
     unknown: 'Aún sin comprobar',
     unknownHint: 'Nearwell lo comprobará en cuanto tenga conexión.',
@@ -39,7 +39,7 @@ export const account: Translation<typeof source> = {
     summary: 'Oye una llamada SOS también de noche.',
     introTitle: 'No pierdas una llamada SOS',
     introMessage:
-      'Tras un SOS o una caída, el colgante llama a sus números SOS. Deja pasar esa llamada.',
+      'Tras un SOS o una caída, el colgante llama a sus números SOS. Haz que esa llamada suene siempre.',
     stepsTitle: 'En este teléfono',
     saveContact: 'Guarda el número del colgante como contacto.',
     ios: {

@@ -20,7 +20,7 @@ export const addDevice: Translation<typeof source> = {
   wearer: {
     title: '¿Quién lo va a llevar?',
     message: 'Este nombre aparece en todas las alertas. La foto es opcional.',
-    name: 'Su nombre',
+    name: 'Nombre de quien lo llevará',
     consentTitle: 'Háblalo antes con esa persona',
     consentMessage:
       'Cuéntale que sus cuidadores verán dónde está y dónde ha estado, y podrán oírla al llamar al colgante.',

@@ -13,7 +13,7 @@ export const alertDetail: Translation<typeof source> = {
     inactivity: 'Inactividad',
   },
   acknowledge: 'Me encargo yo',
-  openFor: 'Abierta hace',
+  openFor: 'Hace',
   unacknowledged: '{{time}} · Nadie se ha hecho cargo',
   pressCount: 'Pulsado {{count}} veces',
   seconds_one: 'segundo',

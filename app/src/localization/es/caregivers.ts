@@ -23,7 +23,7 @@ export const caregivers: Translation<typeof source> = {
     title: 'Invitar a alguien',
     intro:
       'Le enviaremos un código por correo. Tendrá 7 días para entrar en Nearwell con esa misma dirección y escribirlo.',
-    emailLabel: 'Su correo',
+    emailLabel: 'Correo de esa persona',
     abilities: 'Esta persona podrá',
     seePosition: 'Ver dónde está y ha estado {{name}}',
     getAlerts: 'Recibir y atender todas las alertas',

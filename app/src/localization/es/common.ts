@@ -11,8 +11,13 @@ export const common: Translation<typeof source> = {
   tryAgain: 'Reintentar',
   loading: 'Cargando',
   list: '{{firstItems}} y {{lastItem}}',
+  listBeforeISound: '{{firstItems}} e {{lastItem}}',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
+  deviceOffline: {
+    title: 'Dispositivo sin señal',
+    message: 'No te llegarán alertas hasta que se conecte.',
+  },
   phoneHints: {
     assumedCountry: 'Se usará {{phone}}. Para otro país, empieza por +.',
     unusual: '{{phone}} parece incorrecto. Revisa cada dígito.',

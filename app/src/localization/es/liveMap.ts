@@ -22,9 +22,9 @@ export const liveMap: Translation<typeof source> = {
     staleFix:
       'El dispositivo está encendido, pero hace un rato que no encuentra su posición. Es normal en interiores.',
     offline:
-      'Puede estar apagado o sin cobertura. Las alertas de SOS y caída no te llegarán hasta que vuelva a conectarse.',
+      'No te llegarán alertas de SOS ni de caída: el dispositivo puede estar apagado o sin cobertura.',
     offlineLowBattery:
-      'Le quedaba poca batería y puede haberse agotado. Las alertas de SOS y caída no te llegarán hasta que se encienda.',
+      'No te llegarán alertas de SOS ni de caída: el dispositivo puede haberse quedado sin batería.',
   },
   addHome: 'Añadir Casa',
   homeZoneName: 'Casa',

@@ -6,10 +6,6 @@ export const rules: Translation<typeof source> = {
   add: 'Añadir regla',
   yourRules: 'Tus reglas',
   alwaysOn: { title: 'Siempre activas', sos: 'SOS', fall: 'Caída', battery: 'Batería baja' },
-  deviceOffline: {
-    title: 'Dispositivo sin señal',
-    message: 'No te llegarán alertas hasta que se conecte.',
-  },
   empty: {
     title: 'Aún no hay reglas',
     message: 'Añade una para saber si {{name}} tarda en volver o deja de moverse.',

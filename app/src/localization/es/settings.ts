@@ -73,7 +73,7 @@ export const settings: Translation<typeof source> = {
   },
   wearer: {
     section: 'Quién lo lleva',
-    title: 'Su perfil',
+    title: 'Perfil',
     nameAndPhoto: 'Nombre y foto',
     nameLabel: 'Nombre',
     notes: 'Notas de emergencia',

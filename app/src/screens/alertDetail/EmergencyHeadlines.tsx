@@ -49,13 +49,13 @@ export function PendingFallHeadline({ alert }: { alert: Alert }): ReactElement {
       {!isOverdue && <FallCountdown deadlineAt={deadlineAt} size={isSmallScreen ? 112 : 160} />}
       <AppText
         role="heading"
-        variant={isSmallScreen ? 'heading' : 'title'}
+        variant={isSmallScreen ? 'subheading' : 'title'}
         color="onEmergency"
         isCentered
       >
         {getEmergencyHeadline(alert)}
       </AppText>
-      <AppText color="onEmergency" isCentered>
+      <AppText variant={isSmallScreen ? 'secondary' : 'body'} color="onEmergency" isCentered>
         {t(isOverdue ? 'alertDetail.fallUnconfirmed' : 'alertDetail.pendingFall')}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import {
   formatPosition,
   getDistanceM,
   isApproximatePosition,
+  MINUTE_MS,
 } from '@nearwell/shared';
 import type { Alert, Device, Fix } from '@nearwell/shared';
 import { t } from 'i18next';
@@ -13,6 +14,9 @@ import { getAlertPositionText } from '../../localization/alertTexts';
 import { formatAge, formatDayAndTime, formatShortDateTime } from '../../localization/formatTime';
 import { getLocale } from '../../localization/i18n';
 import { isActiveEmergency } from '../../queries/alerts';
+
+/** After this long, the wearer may have left the alert's exact position. */
+const MAX_EXACT_FIX_AGE_MS = 5 * MINUTE_MS;
 
 export interface AlertPosition {
   fix: Pick<Fix, 'lat' | 'lng' | 'accuracyM' | 'at'>;
@@ -70,6 +74,7 @@ function hasCoarserFixAround(
 ): boolean {
   if (!lastFix || !recordedFix) return false;
   return (
+    Date.parse(lastFix.at) - Date.parse(recordedFix.at) <= MAX_EXACT_FIX_AGE_MS &&
     isApproximatePosition(positionDescription, lastFix.accuracyM) &&
     lastFix.accuracyM > recordedFix.accuracyM &&
     getDistanceM(lastFix, recordedFix) <= lastFix.accuracyM

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeviceOfflineNotice } from '../../components/DeviceOfflineNotice';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
@@ -26,11 +27,14 @@ export function NoAlerts({ filter, query }: NoAlertsProps): ReactElement {
 
   if (isUpToDate) {
     return (
-      <EmptyState
-        illustration={FILTER_ICONS[filter]}
-        title={t(`alerts.empty.${filter}.title`)}
-        message={t(`alerts.empty.${filter}.message`)}
-      />
+      <>
+        <DeviceOfflineNotice />
+        <EmptyState
+          illustration={FILTER_ICONS[filter]}
+          title={t(`alerts.empty.${filter}.title`)}
+          message={t(`alerts.empty.${filter}.message`)}
+        />
+      </>
     );
   }
   if (!query.isError) return <Skeleton />;

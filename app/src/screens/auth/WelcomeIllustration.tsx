@@ -15,7 +15,7 @@ const MAX_WIDTH_RATIO = 0.8;
 const MIN_SIZE_WITH_BADGE = 220;
 
 /** The pendant, as large as the free height of the screen allows. */
-export function WelcomeIllustration(): ReactElement {
+export function WelcomeIllustration({ hasBadge }: { hasBadge: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [freeHeight, onLayout] = useLayoutHeight();
@@ -25,7 +25,7 @@ export function WelcomeIllustration(): ReactElement {
     <View aria-hidden onLayout={onLayout} style={styles.area}>
       <View style={styles.drawing}>
         <PendantIllustration size={size} />
-        {size >= MIN_SIZE_WITH_BADGE && (
+        {hasBadge && size >= MIN_SIZE_WITH_BADGE && (
           <View
             style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.border }]}
           >

@@ -31,7 +31,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <AppText variant="heading">{t('common.appName')}</AppText>
         </View>
         {wasEndedByServer && <SignedOutNotice />}
-        <WelcomeIllustration />
+        {/* A caregiver who expected the map could take the badge for the wearer's position. */}
+        <WelcomeIllustration hasBadge={!wasEndedByServer} />
         <View style={styles.texts}>
           <AppText role="heading" variant={isSmallScreen ? 'heading' : 'title'} isCentered>
             {t('auth.welcome.title')}

@@ -1,10 +1,11 @@
 import { formatDistance, isApproximatePosition } from '@nearwell/shared';
-import type { Device, PositionDescription } from '@nearwell/shared';
+import type { PositionDescription } from '@nearwell/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getExplanation, getHeadline } from './statusTexts';
+import type { StatusInput } from './statusTexts';
 import { AppText } from '../../components/AppText';
 import { BatteryChip } from '../../components/BatteryChip';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -51,12 +52,15 @@ export function StatusSummary(): ReactElement {
           )}
         </View>
       </View>
-      <StatusChips device={device} nowMs={nowMs} />
-      {explanation !== undefined && (
-        <AppText variant="secondary" color="textSecondary">
-          {explanation}
-        </AppText>
-      )}
+      {/* Where the sheet may not fit both, the warning of an offline device comes first. */}
+      <View style={[styles.details, isSmallScreen && !device.online && styles.reversed]}>
+        <StatusChips {...status} />
+        {explanation !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {explanation}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -67,7 +71,7 @@ function getHeadlineVariant(title: string, isSmallScreen: boolean): TextVariant 
   return isShort ? 'heading' : 'subheading';
 }
 
-function StatusChips({ device, nowMs }: { device: Device; nowMs: number }): ReactElement {
+function StatusChips({ device, nowMs, isUpToDate }: StatusInput): ReactElement {
   const { t } = useTranslation();
   const { lastFix, lastSeenAt, online } = device;
   const age = lastFix && formatAge(lastFix.at, nowMs);
@@ -82,7 +86,7 @@ function StatusChips({ device, nowMs }: { device: Device; nowMs: number }): Reac
       {age !== null && (
         <Chip
           icon="schedule"
-          tone={hasLivePosition(device, nowMs) ? 'primary' : 'neutral'}
+          tone={isUpToDate && hasLivePosition(device, nowMs) ? 'primary' : 'neutral'}
           text={age}
           label={t('liveMap.positionAge', { age })}
         />
@@ -114,4 +118,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: 2 },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  details: { gap: spacing.md },
+  reversed: { flexDirection: 'column-reverse' },
 });

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ALERT_TYPE_APPEARANCES } from '../../components/alertAppearance';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DeviceOfflineNotice } from '../../components/DeviceOfflineNotice';
 import { IconTile } from '../../components/IconTile';
-import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useCurrentDevice } from '../../hooks/useCurrentDevice';
 import { spacing } from '../../styles/layout';
@@ -31,14 +31,7 @@ export function AlwaysOnAlerts(): ReactElement {
           );
         })}
       </Card>
-      {!online && (
-        <Notice
-          icon="sensors-off"
-          tone="warning"
-          title={t('rules.deviceOffline.title')}
-          message={t('rules.deviceOffline.message')}
-        />
-      )}
+      <DeviceOfflineNotice />
     </Section>
   );
 }

@@ -8,7 +8,10 @@ import { usePhoneList } from '../../queries/phoneLists';
 
 const TOAST_DURATION_MS = 10_000;
 
-/** Pairing puts the first SOS number on both lists, so a mistyped one outlives its correction. */
+/**
+ * Returns a function that warns when `formerSosPhone` is still on the auto-answer list. Pairing puts
+ * the first SOS number on both lists.
+ */
 export function useAutoAnswerWarning(): (formerSosPhone: string) => void {
   const { t } = useTranslation();
   const allowedNumbers = usePhoneList(useCurrentDevice().id, AUTO_ANSWER_LIST).data ?? [];

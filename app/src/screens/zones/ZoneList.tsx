@@ -8,6 +8,7 @@ import { getOverviewCamera } from './zoneCameras';
 import { ZoneMap } from './ZoneMap';
 import { ZoneRow } from './ZoneRow';
 import { RowGroupItem } from '../../components/Card';
+import { DeviceOfflineNotice } from '../../components/DeviceOfflineNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { ZoneIllustration } from '../../components/ZoneIllustration';
@@ -66,6 +67,7 @@ function Overview({ zones }: Pick<ZoneListProps, 'zones'>): ReactElement {
 
   return (
     <View style={styles.overview}>
+      <DeviceOfflineNotice />
       <View style={[styles.map, { height, borderColor: colors.border }]}>
         <ZoneMap
           isStatic

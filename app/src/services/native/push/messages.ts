@@ -2,7 +2,7 @@ import { isEmergencyType, pushDataSchema } from '@nearwell/shared';
 import type { PushData } from '@nearwell/shared';
 import * as Notifications from 'expo-notifications';
 
-import { recordTap } from './tapHistory';
+import { recordTapIfNew } from './tapHistory';
 import type { ReceivedPush, Unsubscribe } from '../../pushGateway';
 
 /** Decides how the system presents a push that arrives while the app is in the foreground. */
@@ -41,7 +41,7 @@ export function subscribeToTaps(handler: (data: PushData) => void): Unsubscribe 
     const tapKey = `${data.deliveryId}:${notification.date}`;
     if (tapKey === lastTapKey) return;
     lastTapKey = tapKey;
-    void recordTap(tapKey).then((isNewTap) => {
+    void recordTapIfNew(tapKey).then((isNewTap) => {
       if (isNewTap) handler(data);
     });
   }

@@ -7,7 +7,7 @@ const MAX_TAP_COUNT = 50;
  * Stores `tapKey`, and resolves to false if it was stored before. Android reports the tap that
  * launched the app again each time it restores the killed app from Recents.
  */
-export async function recordTap(tapKey: string): Promise<boolean> {
+export async function recordTapIfNew(tapKey: string): Promise<boolean> {
   try {
     const tapKeys = (await AsyncStorage.getItem(STORAGE_KEY))?.split(',') ?? [];
     if (tapKeys.includes(tapKey)) return false;
