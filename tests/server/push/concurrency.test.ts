@@ -167,6 +167,24 @@ describe('a cascading delete of a send in progress', () => {
   );
 });
 
+describe('a delivery that is locked when its send finishes', () => {
+  it('is not sent again', async () => {
+    const { owner, release } = await startBlockedSos();
+
+    await runInTransaction(server.getContext().database, async (transaction) => {
+      await extendIdleTimeout(transaction);
+      await transaction.$client.query('SELECT FROM push_deliveries WHERE token = $1 FOR UPDATE', [
+        owner.pushToken,
+      ]);
+      release();
+      await server.runDueWork();
+    });
+    await server.advanceClock(4 * SECOND_MS);
+
+    expect(getSentTitles(server, owner)).toHaveLength(1);
+  });
+});
+
 describe('stopping the server', () => {
   it('waits for a send in progress and records it', async () => {
     const { owner, release } = await startBlockedSos();

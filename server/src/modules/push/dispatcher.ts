@@ -60,9 +60,9 @@ export function startDispatcher(context: ServerContext, options: DispatcherOptio
 
   async function recordFinishedSends(): Promise<void> {
     const attempts = [...unrecordedAttempts];
-    await recordAttempts(database, attempts, clock.now());
+    const { lockedIds } = await recordAttempts(database, attempts, clock.now());
     for (const attempt of attempts) {
-      unrecordedAttempts.delete(attempt);
+      if (!lockedIds.includes(attempt.delivery.id)) unrecordedAttempts.delete(attempt);
       leasesById.delete(attempt.delivery.id);
     }
   }

@@ -1,6 +1,6 @@
 // No statement here waits for a row lock. Unpairing and sign-out delete these rows by cascade, in
 // an order that the worker cannot match, so waiting could deadlock and would delay other pushes.
-// A skipped row is either about to be deleted, or is sent again when its lease ends.
+// A row that `rescheduleDeliveries` skips becomes due when its lease ends.
 
 import type { Database } from '../../db/database';
 
@@ -21,18 +21,23 @@ const COMPLETE_SQL = `
     WHERE id = ANY (ARRAY(
       SELECT id FROM push_deliveries WHERE id = ANY ($1) FOR UPDATE SKIP LOCKED
     ))
+    RETURNING id
+  ), recipients AS (
+    INSERT INTO alert_recipients (alert_id, account_id, first_sent_at)
+    SELECT alerts.id, accounts.id, $3
+    FROM push_deliveries
+    JOIN alerts ON alerts.id = push_deliveries.alert_id
+    JOIN push_tokens ON push_tokens.token = push_deliveries.token
+    JOIN accounts ON accounts.id = push_tokens.account_id
+    WHERE push_deliveries.id = ANY ($2) AND push_deliveries.kind <> 'acknowledged'
+      AND push_tokens.is_permitted
+    ORDER BY alerts.id, accounts.id
+    FOR KEY SHARE OF alerts, accounts SKIP LOCKED
+    ON CONFLICT DO NOTHING
   )
-  INSERT INTO alert_recipients (alert_id, account_id, first_sent_at)
-  SELECT alerts.id, accounts.id, $3
-  FROM push_deliveries
-  JOIN alerts ON alerts.id = push_deliveries.alert_id
-  JOIN push_tokens ON push_tokens.token = push_deliveries.token
-  JOIN accounts ON accounts.id = push_tokens.account_id
-  WHERE push_deliveries.id = ANY ($2) AND push_deliveries.kind <> 'acknowledged'
-    AND push_tokens.is_permitted
-  ORDER BY alerts.id, accounts.id
-  FOR KEY SHARE OF alerts, accounts SKIP LOCKED
-  ON CONFLICT DO NOTHING`;
+  SELECT id FROM push_deliveries WHERE id = ANY ($1)
+  EXCEPT
+  SELECT id FROM deleted`;
 
 const RESCHEDULE_SQL = `
   UPDATE push_deliveries
@@ -63,19 +68,23 @@ const DELETE_DEAD_TOKENS_SQL = `
   WHERE token IN (${DEAD_TOKENS_SQL} FOR UPDATE OF push_tokens SKIP LOCKED)
     AND NOT EXISTS (SELECT FROM push_deliveries WHERE push_deliveries.token = push_tokens.token)`;
 
-/** Deletes the deliveries, and records the recipients of `sentIds` for their alerts' timelines. */
+/**
+ * Deletes the deliveries, and records the recipients of `sentIds` for their alerts' timelines.
+ * Returns the ids of the rows that were locked, and are therefore still in the outbox.
+ */
 export async function completeDeliveries(
   database: Database,
   { sentIds, discardedIds }: { sentIds: string[]; discardedIds: string[] },
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   const ids = [...sentIds, ...discardedIds];
-  if (ids.length === 0) return;
-  await database.$client.query({
+  if (ids.length === 0) return [];
+  const { rows } = await database.$client.query<{ id: string }>({
     name: 'complete_deliveries',
     text: COMPLETE_SQL,
     values: [ids, sentIds, now],
   });
+  return rows.map(({ id }) => id);
 }
 
 export async function rescheduleDeliveries(

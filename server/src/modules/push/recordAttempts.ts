@@ -7,12 +7,15 @@ import type { DeadToken, DeliverySchedule } from './outboxRepository';
 import { getRetryDelayMs } from './retryDelay';
 import type { Database } from '../../db/database';
 
-/** Writes the results of `attempts` to the outbox. Calling it again after a failure is safe. */
+/**
+ * Writes the results of `attempts` to the outbox. Calling it again is safe, and is required for the
+ * deliveries in `lockedIds`, which would otherwise be sent again when their leases end.
+ */
 export async function recordAttempts(
   database: Database,
   attempts: Attempt[],
   now: Date,
-): Promise<void> {
+): Promise<{ lockedIds: string[] }> {
   const sentIds: string[] = [];
   const discardedIds: string[] = [];
   const retries: DeliverySchedule[] = [];
@@ -43,9 +46,10 @@ export async function recordAttempts(
     }
   }
 
-  await completeDeliveries(database, { sentIds, discardedIds }, now);
+  const lockedIds = await completeDeliveries(database, { sentIds, discardedIds }, now);
   await rescheduleDeliveries(database, retries);
   await deleteDeadTokens(database, deadTokens);
+  return { lockedIds };
 }
 
 function buildRetrySchedule(
