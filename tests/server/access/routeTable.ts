@@ -4,7 +4,8 @@ import { findLatestCode } from '@nearwell/dev/server/InMemoryMailer';
 
 import { buildClaim, createCaregiver, PASSWORD, registerPendant } from '../../support/factories';
 import type { Caregiver, PairedDevice } from '../../support/factories';
-import { buildPosition, HOME } from '../../support/gateway';
+import { buildPosition } from '../../support/gateway';
+import { buildZone } from '../../support/zones';
 import type { TestServer } from '../support/testServer';
 
 export interface Fixture extends PairedDevice {
@@ -34,14 +35,7 @@ export interface RouteCase {
   buildInput?: (fixture: Fixture) => object | Promise<object>;
 }
 
-export const ZONE_INPUT = {
-  name: 'Home',
-  centerLat: HOME.lat,
-  centerLng: HOME.lng,
-  radiusM: 200,
-  notifyEntry: true,
-  notifyExit: true,
-};
+export const ZONE_INPUT = buildZone();
 export const RULE_INPUT = {
   type: 'inactivity',
   minutes: 60,

@@ -2,8 +2,9 @@ import { addMs, DAY_MS, MINUTE_MS } from '@nearwell/shared';
 import { expect, it } from 'vitest';
 
 import { createPairedDevice } from '../../support/factories';
-import { buildPosition, HOME, sendMessages } from '../../support/gateway';
+import { buildPosition, sendMessages } from '../../support/gateway';
 import { getPushes } from '../../support/queries';
+import { createZone } from '../../support/zones';
 import { LOW_BATTERY, raiseAlert, SOS } from '../alerts/support';
 import { startTestServer } from '../support/testServer';
 
@@ -11,17 +12,7 @@ const server = await startTestServer();
 
 it('gives an SOS push the wearer, the position and the ids that the app opens', async () => {
   const paired = await createPairedDevice(server);
-  await paired.owner.client
-    .post(`/devices/${paired.device.id}/zones`)
-    .send({
-      name: 'Home',
-      centerLat: HOME.lat,
-      centerLng: HOME.lng,
-      radiusM: 200,
-      notifyEntry: true,
-      notifyExit: true,
-    })
-    .expect(201);
+  await createZone(paired);
 
   const alert = await raiseAlert(server, paired, buildPosition(320, SOS));
 
